@@ -1,0 +1,31 @@
+// A small count of things that wait. Nothing shows for none.
+import { View } from 'react-native';
+import { makeStyles, radius } from '../../core/theme';
+import { Text } from './Text';
+
+const MOST_SHOWN = 99;
+
+export function Badge({ count }: { count: number }) {
+  const styles = useStyles();
+  if (count === 0) return null;
+
+  return (
+    <View style={styles.badge}>
+      <Text variant="captionStrong" tone="onAction">
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  badge: {
+    minWidth: 22,
+    minHeight: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radius.full,
+    backgroundColor: colors.action,
+  },
+}));

@@ -1,0 +1,91 @@
+// A card over the dimmed screen, for a question that needs an answer before going on.
+import { Portal } from '@gorhom/portal';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { makeStyles, radius, space, ThemeProvider, useTheme } from '../../core/theme';
+import { useLayer } from './layers';
+import { Text } from './Text';
+
+export const DIALOG_HOST = 'dialogs';
+
+interface Props {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  body?: string;
+  /** Fields, then buttons. */
+  children: ReactNode;
+}
+
+export function Dialog({ open, ...dialog }: Props) {
+  const { scheme } = useTheme();
+  if (!open) return null;
+
+  return (
+    <Portal hostName={DIALOG_HOST}>
+      <ThemeProvider choice={scheme}>
+        <OpenDialog {...dialog} />
+      </ThemeProvider>
+    </Portal>
+  );
+}
+
+function OpenDialog({ onClose, title, body, children }: Omit<Props, 'open'>) {
+  const styles = useStyles();
+  useLayer(onClose);
+
+  return (
+    <Animated.View entering={FadeIn.duration(120)} style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <SafeAreaView style={[styles.frame, styles.centred]}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={styles.card}
+          >
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <View style={styles.words}>
+                <Text role="heading" variant="barTitle">
+                  {title}
+                </Text>
+                {body !== undefined && (
+                  <Text variant="secondary" tone="secondary">
+                    {body}
+                  </Text>
+                )}
+              </View>
+              {children}
+            </ScrollView>
+          </View>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  // Above the sheets, which come later in the tree.
+  scrim: { zIndex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  centred: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  card: {
+    width: '100%',
+    maxWidth: 360,
+    flexShrink: 1,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: `0 12px 32px ${colors.shadow}`,
+  },
+  content: { gap: space.sm, padding: 20 },
+  words: { gap: space.sm, paddingBottom: space.md },
+}));
