@@ -1,0 +1,47 @@
+// What every feature is handed.
+import type { Clock } from './clock';
+import { connect, type Database } from './database/connect';
+import { checkSecret } from './database/installation';
+import { migrate } from './database/migrate';
+import { createJobs, type Jobs } from './jobs';
+import type { Log } from './logging';
+import { createRateLimits, type DefineRateLimit } from './rate-limits';
+import type { Settings } from './settings';
+import { createSignals, type Signals } from './signals';
+
+export interface Core {
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  db: Database;
+  jobs: Jobs;
+  signals: Signals;
+  rateLimit: DefineRateLimit;
+  close(): Promise<void>;
+}
+
+export async function openCore(settings: Settings, clock: Clock, log: Log): Promise<Core> {
+  const { db, pool } = connect(settings.DATABASE_URL, log);
+  try {
+    await migrate(db, pool);
+    await checkSecret(db, settings.SECRET);
+  } catch (failure) {
+    await db.destroy();
+    throw failure;
+  }
+
+  const jobs = createJobs(pool, log);
+  return {
+    settings,
+    clock,
+    log,
+    db,
+    jobs,
+    signals: createSignals(),
+    rateLimit: createRateLimits(),
+    async close() {
+      await jobs.stop();
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,31 @@
+// The connection pool. Columns are snake_case in SQL and camelCase in rows.
+import { SECOND } from '@hereabouts/common';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Pool, TypeOverrides, types } from 'pg';
+import type { Log } from '../logging';
+import type { Tables } from './tables';
+
+/** The pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+export function connect(connectionString: string, log: Log): { db: Database; pool: Pool } {
+  // Counts and revisions stay far below 2^53.
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(types.builtins.INT8, Number);
+
+  const pool = new Pool({
+    connectionString,
+    types: parsers,
+    max: 20,
+    connectionTimeoutMillis: 5 * SECOND,
+  });
+  // The pool only hears idle clients. Unheard, a checked-out client's error ends the process.
+  const noteLoss = (failure: Error) => log.warn({ failure }, 'A database connection was lost');
+  pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
+
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, pool };
+}

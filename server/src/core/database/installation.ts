@@ -1,0 +1,23 @@
+// Ties a database to the SECRET that it was first used with.
+import { keyedHash } from '../secrets';
+import { StartupError } from '../settings';
+import type { Database } from './connect';
+
+export async function checkSecret(db: Database, secret: string): Promise<void> {
+  const secretFingerprint = keyedHash(secret, 'fingerprint', '');
+  await db
+    .insertInto('installation')
+    .values({ secretFingerprint })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+  const stored = await db
+    .selectFrom('installation')
+    .select('secretFingerprint')
+    .executeTakeFirstOrThrow();
+  if (stored.secretFingerprint !== secretFingerprint) {
+    throw new StartupError(
+      'SECRET is not the one this database was created with. With another, nobody could reach their account.',
+    );
+  }
+}

@@ -1,0 +1,68 @@
+// The tables as Kysely sees them. The migrations create them.
+import type {
+  Geohash,
+  Language,
+  Me,
+  MessageStatus,
+  ReportReason,
+  ThemeChoice,
+} from '@hereabouts/common';
+import type { Generated } from 'kysely';
+
+export interface Tables {
+  installation: { secretFingerprint: string; epoch: Generated<string> };
+
+  users: {
+    id: Generated<string>;
+    authSubject: string | null;
+    username: string | null;
+    bio: Generated<string>;
+    photoUrl: string | null;
+    language: Generated<Language>;
+    theme: Generated<ThemeChoice>;
+    notifyFavorites: Generated<boolean>;
+    notifyCurrentArea: Generated<boolean>;
+    postLifetimeDays: Me['postLifetimeDays'];
+    moderator: Generated<boolean>;
+    createdAt: Date;
+    deletedAt: Date | null;
+  };
+
+  sessions: { id: Generated<string>; userId: string; tokenHash: string; lastUsedAt: Date };
+
+  suspensions: { id: Generated<string>; authSubject: string; createdAt: Date };
+
+  rooms: { geohash: Geohash; revision: number };
+
+  messages: {
+    id: Generated<string>;
+    geohash: Geohash;
+    seq: number;
+    revision: number;
+    authorId: string | null;
+    clientId: string | null;
+    text: string | null;
+    imageUrl: string | null;
+    imageWidth: number | null;
+    imageHeight: number | null;
+    imageThumbhash: string | null;
+    imageAlt: string | null;
+    replyToId: string | null;
+    likeCount: Generated<number>;
+    dislikeCount: Generated<number>;
+    status: Generated<MessageStatus>;
+    createdAt: Date;
+  };
+
+  votes: { messageId: string; userId: string; value: 1 | -1; createdAt: Date };
+
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+
+  reports: {
+    id: Generated<string>;
+    messageId: string;
+    reporterId: string | null;
+    reason: ReportReason;
+    createdAt: Date;
+  };
+}

@@ -1,0 +1,82 @@
+// The HTTP server that features add their routes to.
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { parseOrRefuse, Refusal } from '@hereabouts/common';
+import fastify, { type FastifyReply } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z, type ZodType } from 'zod';
+import type { Core } from '../core';
+import { toRefusal } from '../errors';
+
+const BODY_BYTES = 16_384;
+const noQuery = z.strictObject({});
+
+export type Http = Awaited<ReturnType<typeof createHttp>>['http'];
+
+export async function createHttp({ settings, log }: Core, corsOrigins: string[]) {
+  const http = fastify({
+    bodyLimit: BODY_BYTES,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    // Fastify's own reply to a malformed path repeats the path.
+    frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal('invalid_request')),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  http.setSerializerCompiler(serializerCompiler);
+  http.setValidatorCompiler<ZodType>(({ schema }) => (input) => ({
+    value: parseOrRefuse(schema, input),
+  }));
+  // An API route that declares no query takes none, so a position cannot be smuggled in.
+  http.addHook('onRoute', (route) => {
+    if (route.config?.access === 'public' || route.method === 'OPTIONS') return;
+    route.schema = { querystring: noQuery, ...route.schema };
+  });
+
+  http.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')));
+  http.setErrorHandler((failure, _request, reply) =>
+    refuse(reply, malformedRequest(failure) ?? toRefusal(failure, log)),
+  );
+  http.addHook('onResponse', (request, reply, done) => {
+    // The route's template: the address itself would hold an area.
+    const route = request.routeOptions.url;
+    log.info(
+      {
+        method: request.method,
+        route,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+      },
+      'Request',
+    );
+    done();
+  });
+
+  // An opener policy would cut a browser's sign-in window off from the app that opened it.
+  await http.register(helmet, { crossOriginOpenerPolicy: false });
+  await http.register(cors, {
+    origin: corsOrigins,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 600,
+  });
+  // Phones keep an HTTP cache on disk that sign-out cannot wipe.
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  // Wrapped, because awaiting a Fastify instance unwraps it to a plainer type.
+  return { http };
+}
+
+function refuse(reply: FastifyReply, refusal: Refusal): void {
+  void reply
+    .status(refusal.status)
+    .type('application/json')
+    .send(JSON.stringify({ error: refusal.toWire() }));
+}
+
+/** What Fastify and its plugins refuse before a route runs. */
+function malformedRequest(failure: unknown): Refusal | undefined {
+  if (failure instanceof Refusal || !(failure instanceof Error && 'statusCode' in failure)) return;
+  if (failure.statusCode === 413) return new Refusal('payload_too_large');
+  if (Number(failure.statusCode) < 500) return new Refusal('invalid_request');
+}

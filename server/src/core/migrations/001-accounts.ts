@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+
+export const accounts = sql`
+  create table installation (
+    only_row boolean primary key default true check (only_row),
+    secret_fingerprint text not null,
+    epoch uuid not null default gen_random_uuid()
+  );
+
+  create table users (
+    id uuid primary key default gen_random_uuid(),
+    -- A keyed hash of the e-mail address; null once deletion has begun.
+    auth_subject text unique,
+    username text,
+    bio text not null default '',
+    photo_url text,
+    language text not null default 'en',
+    theme text not null default 'system' check (theme in ('system', 'light', 'dark')),
+    notify_favorites boolean not null default true,
+    notify_current_area boolean not null default false,
+    post_lifetime_days smallint,
+    moderator boolean not null default false,
+    created_at timestamptz not null,
+    deleted_at timestamptz
+  );
+  create unique index users_username on users (lower(username collate "C"));
+
+  create table sessions (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null references users on delete cascade,
+    token_hash text not null unique,
+    last_used_at timestamptz not null
+  );
+  create index on sessions (user_id);
+
+  -- No reference to users: a suspension outlives the account.
+  create table suspensions (
+    id uuid primary key default gen_random_uuid(),
+    auth_subject text not null unique,
+    created_at timestamptz not null
+  );
+`;

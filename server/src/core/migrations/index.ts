@@ -1,0 +1,17 @@
+// Every migration, in order. A released one is never edited: add the next.
+import type { Migration, RawBuilder } from 'kysely';
+import { accounts } from './001-accounts';
+import { messages } from './003-messages';
+import { safety } from './004-safety';
+
+const step = (statements: RawBuilder<unknown>): Migration => ({
+  async up(db) {
+    await statements.execute(db);
+  },
+});
+
+export const migrations: Record<string, Migration> = {
+  '001-accounts': step(accounts),
+  '003-messages': step(messages),
+  '004-safety': step(safety),
+};

@@ -1,0 +1,57 @@
+// The operator's settings, checked once at start.
+import { z } from 'zod';
+
+const port = z.coerce.number().int().min(0).max(65_535);
+const url = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `must be an address like ${example}` });
+const webUrl = url(/^https?$/, 'https://example.org');
+
+/** What every entry point gives the server. */
+const serverSettings = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/database'),
+  PUBLIC_URL: webUrl.transform((address) => address.replace(/\/+$/, '')),
+  SECRET: z.string().min(32, 'must have 32 characters or more'),
+  CONTACT_EMAIL: z.email('must be an e-mail address'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: port.default(4000),
+  TRUST_PROXY: z.string().optional(),
+  REDIS_URL: url(/^rediss?$/, 'redis://host:6379').optional(),
+  BLOCKED_WORDS_FILE: z.string().optional(),
+  METRICS_PORT: port.optional(),
+});
+export type Settings = z.infer<typeof serverSettings>;
+
+/** The release entry also builds its adapters from settings. */
+const releaseSettings = serverSettings
+  .extend({
+    SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host'),
+    MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+    MEDIA_DIR: z.string().optional(),
+    S3_URL: webUrl.optional(),
+    WEATHER_URL: webUrl.optional(),
+    WEATHER_FIELDS: z.string().default('tempC,humidity,windMs'),
+    PUSH_RELAY_URL: webUrl.optional(),
+  })
+  .refine(({ MEDIA_DIR, S3_URL }) => (MEDIA_DIR === undefined) !== (S3_URL === undefined), {
+    error: 'Set either MEDIA_DIR or S3_URL',
+    when: () => true,
+  });
+export type ReleaseSettings = z.infer<typeof releaseSettings>;
+
+/** A reason not to start, worded for the operator. */
+export class StartupError extends Error {}
+
+/** Names every missing or bad setting at once, and never repeats a value. */
+export function readSettings(environment: Record<string, string | undefined>): ReleaseSettings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = releaseSettings.safeParse(given);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path: [name], message }) => {
+    if (typeof name !== 'string') return message;
+    return name in given ? `${name}: ${message}` : `${name} is not set`;
+  });
+  throw new StartupError(problems.join('\n'));
+}

@@ -1,0 +1,64 @@
+// Sessions: random tokens, stored hashed, that die after 90 unused days.
+import { DAY, Refusal } from '@hereabouts/common';
+import type { Core } from '../../core/core';
+import type { Caller } from '../../core/http/access';
+import { randomToken, sha256 } from '../../core/secrets';
+
+const UNUSED_LIFETIME = 90 * DAY;
+
+export async function startSession(
+  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  userId: string,
+): Promise<string> {
+  const token = randomToken();
+  await db
+    .insertInto('sessions')
+    .values({ userId, tokenHash: sha256(token), lastUsedAt: clock.now() })
+    .execute();
+  return token;
+}
+
+export function bearerToken(authorization: string | undefined): string | undefined {
+  return authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
+export async function identifyCaller(
+  { db, clock }: Core,
+  token: string | undefined,
+): Promise<Caller> {
+  if (!token) throw new Refusal('unauthorized');
+  const now = clock.now();
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('suspensions', 'suspensions.authSubject', 'users.authSubject')
+    .select([
+      'sessions.id',
+      'userId',
+      'lastUsedAt',
+      'username',
+      'moderator',
+      'suspensions.id as suspensionId',
+    ])
+    .where('tokenHash', '=', sha256(token))
+    .where('lastUsedAt', '>', new Date(now.getTime() - UNUSED_LIFETIME))
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (!session) throw new Refusal('unauthorized');
+
+  // Once a day is enough for the expiry, and keeps no record of when someone is active.
+  if (now.getTime() - session.lastUsedAt.getTime() > DAY) {
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('id', '=', session.id)
+      .execute();
+  }
+  return {
+    userId: session.userId,
+    sessionId: session.id,
+    hasProfile: session.username !== null,
+    moderator: session.moderator,
+    suspended: session.suspensionId !== null,
+  };
+}

@@ -1,0 +1,25 @@
+// The release entry: reads the settings, builds the real adapters and listens.
+import { APP_REDIRECT_URI } from '@hereabouts/common';
+import { createServer } from './app';
+import { systemClock } from './core/clock';
+import { createLog } from './core/logging';
+import { readSettings, StartupError } from './core/settings';
+
+try {
+  const settings = readSettings(process.env);
+  const log = createLog();
+  const server = await createServer(settings, {
+    clock: systemClock,
+    log,
+    redirectUris: [APP_REDIRECT_URI],
+    corsOrigins: [],
+  });
+  await server.core.jobs.start();
+  await server.listen();
+  log.info({ port: settings.PORT }, 'Listening');
+
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
+} catch (failure) {
+  console.error(failure instanceof StartupError ? failure.message : failure);
+  process.exit(1);
+}

@@ -1,0 +1,24 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { systemClock } from '../../src/core/clock';
+import { openCore } from '../../src/core/core';
+import { createLog } from '../../src/core/logging';
+import { createScratchDatabase } from '../../tools/local-postgres';
+import { TEST_SETTINGS } from '../support/server';
+
+test('processes may migrate a new database together, but only with its SECRET', async () => {
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+  const open = (SECRET = TEST_SETTINGS.SECRET) =>
+    openCore(
+      { ...TEST_SETTINGS, DATABASE_URL: database.url, SECRET },
+      systemClock,
+      createLog({ write() {} }),
+    );
+
+  const cores = await Promise.all([open(), open(), open()]);
+  await Promise.all(cores.map((core) => core.close()));
+
+  await expect(open('another secret, as long as the first')).rejects.toThrow(
+    'SECRET is not the one',
+  );
+});

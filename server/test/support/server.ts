@@ -1,0 +1,68 @@
+// The real server on a scratch database and a free port.
+import { afterAll } from 'vitest';
+import { createServer, type ServerAdapters } from '../../src/app';
+import { addJob } from '../../src/core/jobs';
+import { createLog } from '../../src/core/logging';
+import type { Settings } from '../../src/core/settings';
+import { createScratchDatabase } from '../../tools/local-postgres';
+import { createTestClock } from './clock';
+import { createMember, restClient } from './members';
+
+export const TEST_SETTINGS = {
+  PUBLIC_URL: 'http://127.0.0.1',
+  SECRET: 'a secret that is only for these tests',
+  CONTACT_EMAIL: 'operator@example.org',
+  HOST: '127.0.0.1',
+  PORT: 0,
+};
+
+interface Overrides {
+  settings?: Partial<Settings>;
+  adapters?: Partial<ServerAdapters>;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+export async function startTestServer({ settings, adapters }: Overrides = {}) {
+  const database = await createScratchDatabase();
+  const clock = createTestClock();
+  const logLines: string[] = [];
+  const server = await createServer(
+    { ...TEST_SETTINGS, DATABASE_URL: database.url, ...settings },
+    {
+      clock,
+      log: createLog({ write: (line) => void logLines.push(line) }),
+      redirectUris: ['hereabouts://auth'],
+      corsOrigins: [],
+      ...adapters,
+    },
+  );
+  const url = await server.listen();
+  const { core } = server;
+
+  return {
+    ...server,
+    url,
+    clock,
+    logLines,
+    db: core.db,
+    stranger: restClient(url),
+    member: (user = {}) => createMember(core, url, user),
+    /** Runs the jobs that are due, after queueing the named repeating ones. */
+    async runJobs(...repeating: string[]) {
+      for (const name of repeating) await addJob(core.db, name, {});
+      await core.jobs.drain();
+    },
+    async close() {
+      await server.close();
+      await database.drop();
+    },
+  };
+}
+
+/** One server for a whole test file. */
+export async function serverForFile(overrides?: Overrides): Promise<TestServer> {
+  const server = await startTestServer(overrides);
+  afterAll(() => server.close());
+  return server;
+}
