@@ -1,0 +1,34 @@
+// Every test runs twice: as the iOS app and as the Android app.
+const { dirname } = require('node:path');
+
+// Lucide offers React Native only ES modules, but its main entry lies among CommonJS copies.
+const lucideCommonJs = dirname(require.resolve('lucide-react-native'));
+
+// Name prefixes of the packages that ship source for Babel to compile.
+const COMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@sentry/react-native',
+  'standard-navigation',
+  '@gorhom/bottom-sheet',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${COMPILED.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.+)$': `${lucideCommonJs}/icons/$1.js`,
+      // Its source, as Metro reads it: the worklets in its CommonJS build cannot be compiled.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+  })),
+};

@@ -1,0 +1,84 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { confirm, ErrorBoundary, Overlays, Sheet, showToast, Text } from '../../src/components/ui';
+
+function ask(title: string) {
+  let answer!: Promise<boolean>;
+  act(() => void (answer = confirm({ title, confirmLabel: 'Yes' })));
+  return answer;
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+test('a question is answered by its buttons, and declined when another replaces it', async () => {
+  render(<Overlays>{null}</Overlays>);
+
+  const [replaced, confirmed] = [ask('First?'), ask('Second?')];
+  fireEvent.press(screen.getByRole('button', { name: 'Yes' }));
+  const cancelled = ask('Third?');
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(await Promise.all([replaced, confirmed, cancelled])).toEqual([false, true, false]);
+  expect(screen.queryByText('Third?')).toBeNull();
+});
+
+test('the back button closes a dialog before the sheet beneath it', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = () => act(() => void listen.mock.lastCall![1]());
+  const onClose = jest.fn();
+  render(
+    <Sheet open label="Actions" onClose={onClose}>
+      <Text>Reply</Text>
+    </Sheet>,
+    { wrapper: Overlays },
+  );
+  await screen.findByText('Reply');
+  const answer = ask('Sure?');
+
+  pressBack();
+  expect(await answer).toBe(false);
+  expect(onClose).not.toHaveBeenCalled();
+
+  pressBack();
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a toast leaves when its action is taken, or by itself', () => {
+  jest.useFakeTimers();
+  const onPress = jest.fn();
+  render(<Overlays>{null}</Overlays>);
+
+  act(() => showToast({ text: 'Removed', action: { label: 'Undo', onPress } }));
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Removed')).toBeNull();
+
+  act(() => showToast({ text: 'Saved' }));
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(5000));
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a crash is reported, and the screen can be tried again', () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const onError = jest.fn();
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error('Broken');
+    return <Text>Mended</Text>;
+  }
+
+  render(
+    <ErrorBoundary onError={onError}>
+      <Fragile />
+    </ErrorBoundary>,
+  );
+  expect(onError).toHaveBeenCalledWith(new Error('Broken'));
+
+  broken = false;
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(screen.getByText('Mended')).toBeOnTheScreen();
+});
