@@ -4,12 +4,20 @@ import { openCore } from './core/core';
 import { healthRoute } from './core/http/health';
 import { createHttp } from './core/http/http';
 import type { Log } from './core/logging';
+import type { Mailer } from './core/mail';
 import type { Settings } from './core/settings';
+import { aboutRoute } from './features/about/routes';
 import { guardRoutes } from './features/auth/guard';
+import { sessionRoutes } from './features/auth/routes';
+import { signInPages } from './features/auth/sign-in-pages';
+import { sweepSignIns } from './features/auth/sweep';
+import { addPages } from './features/pages/pages';
+import { userRoutes } from './features/users/routes';
 
 export interface ServerAdapters {
   clock: Clock;
   log: Log;
+  mailer: Mailer;
   /** The exact addresses that sign-in may return to. */
   redirectUris: string[];
   corsOrigins: string[];
@@ -23,6 +31,13 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
 
   guardRoutes(http, core);
   healthRoute(http, core);
+  aboutRoute(http, { contactEmail: settings.CONTACT_EMAIL, pushAvailable: false });
+  await addPages(http, core, (pages) => {
+    signInPages(pages, core, adapters);
+  });
+  await sessionRoutes(http, core);
+  sweepSignIns(core);
+  userRoutes(http, core);
 
   return {
     core,

@@ -3,6 +3,7 @@ import { APP_REDIRECT_URI } from '@hereabouts/common';
 import { createServer } from './app';
 import { systemClock } from './core/clock';
 import { createLog } from './core/logging';
+import { createSmtpMailer } from './core/mail';
 import { readSettings, StartupError } from './core/settings';
 
 try {
@@ -11,6 +12,7 @@ try {
   const server = await createServer(settings, {
     clock: systemClock,
     log,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     redirectUris: [APP_REDIRECT_URI],
     corsOrigins: [],
   });

@@ -3,6 +3,7 @@ import { afterAll } from 'vitest';
 import { createServer, type ServerAdapters } from '../../src/app';
 import { addJob } from '../../src/core/jobs';
 import { createLog } from '../../src/core/logging';
+import type { Mail } from '../../src/core/mail';
 import type { Settings } from '../../src/core/settings';
 import { createScratchDatabase } from '../../tools/local-postgres';
 import { createTestClock } from './clock';
@@ -27,11 +28,13 @@ export async function startTestServer({ settings, adapters }: Overrides = {}) {
   const database = await createScratchDatabase();
   const clock = createTestClock();
   const logLines: string[] = [];
+  const mails: Mail[] = [];
   const server = await createServer(
     { ...TEST_SETTINGS, DATABASE_URL: database.url, ...settings },
     {
       clock,
       log: createLog({ write: (line) => void logLines.push(line) }),
+      mailer: { send: async (mail) => void mails.push(mail) },
       redirectUris: ['hereabouts://auth'],
       corsOrigins: [],
       ...adapters,
@@ -45,6 +48,7 @@ export async function startTestServer({ settings, adapters }: Overrides = {}) {
     url,
     clock,
     logLines,
+    mails,
     db: core.db,
     stranger: restClient(url),
     member: (user = {}) => createMember(core, url, user),

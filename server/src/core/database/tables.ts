@@ -30,6 +30,25 @@ export interface Tables {
 
   sessions: { id: Generated<string>; userId: string; tokenHash: string; lastUsedAt: Date };
 
+  emailCodes: {
+    ticketHash: string;
+    codeHash: string;
+    authSubject: string;
+    tries: Generated<number>;
+    expiresAt: Date;
+  };
+
+  codeCounters: { key: string; codes: number; expiresAt: Date };
+
+  grants: {
+    codeHash: string;
+    authSubject: string;
+    language: Language;
+    redirectUri: string;
+    codeChallenge: string;
+    expiresAt: Date;
+  };
+
   suspensions: { id: Generated<string>; authSubject: string; createdAt: Date };
 
   rooms: { geohash: Geohash; revision: number };

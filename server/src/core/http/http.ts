@@ -75,7 +75,7 @@ function refuse(reply: FastifyReply, refusal: Refusal): void {
 }
 
 /** What Fastify and its plugins refuse before a route runs. */
-function malformedRequest(failure: unknown): Refusal | undefined {
+export function malformedRequest(failure: unknown): Refusal | undefined {
   if (failure instanceof Refusal || !(failure instanceof Error && 'statusCode' in failure)) return;
   if (failure.statusCode === 413) return new Refusal('payload_too_large');
   if (Number(failure.statusCode) < 500) return new Refusal('invalid_request');

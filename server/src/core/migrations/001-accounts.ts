@@ -33,6 +33,30 @@ export const accounts = sql`
   );
   create index on sessions (user_id);
 
+  create table email_codes (
+    ticket_hash text primary key,
+    code_hash text not null,
+    auth_subject text not null,
+    tries smallint not null default 0,
+    expires_at timestamptz not null
+  );
+
+  create table code_counters (
+    -- A keyed hash of a time window and an address or a network.
+    key text primary key,
+    codes integer not null,
+    expires_at timestamptz not null
+  );
+
+  create table grants (
+    code_hash text primary key,
+    auth_subject text not null,
+    language text not null,
+    redirect_uri text not null,
+    code_challenge text not null,
+    expires_at timestamptz not null
+  );
+
   -- No reference to users: a suspension outlives the account.
   create table suspensions (
     id uuid primary key default gen_random_uuid(),

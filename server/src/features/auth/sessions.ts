@@ -62,3 +62,28 @@ export async function identifyCaller(
     suspended: session.suspensionId !== null,
   };
 }
+
+export async function endSession(
+  { db, signals }: Core,
+  { userId, sessionId }: Caller,
+): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  signals.send('account:changed', { userId });
+}
+
+export async function endOtherSessions(
+  { db, signals }: Core,
+  { userId, sessionId }: Caller,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '!=', sessionId)
+    .execute();
+  signals.send('account:changed', { userId });
+}
+
+export async function dropUnusedSessions({ db, clock }: Core): Promise<void> {
+  const deadline = new Date(clock.now().getTime() - UNUSED_LIFETIME);
+  await db.deleteFrom('sessions').where('lastUsedAt', '<=', deadline).execute();
+}
