@@ -13,6 +13,9 @@ import { signInPages } from './features/auth/sign-in-pages';
 import { sweepSignIns } from './features/auth/sweep';
 import { addPages } from './features/pages/pages';
 import { userRoutes } from './features/users/routes';
+import { startLive } from './features/live/live';
+import { createMessaging } from './features/messages/messaging';
+import { messageRoutes } from './features/messages/routes';
 
 export interface ServerAdapters {
   clock: Clock;
@@ -38,10 +41,15 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
   await sessionRoutes(http, core);
   sweepSignIns(core);
   userRoutes(http, core);
+  const messaging = createMessaging(core);
+  const live = startLive(http, core, messaging);
+  messageRoutes(http, core, messaging);
 
   return {
     core,
     http,
+    messaging,
+    live,
     /** Starts answering, and returns the address. Background work starts with `core.jobs.start`. */
     listen: (): Promise<string> => http.listen({ host: settings.HOST, port: settings.PORT }),
     async close(): Promise<void> {

@@ -31,7 +31,7 @@ export const messageSchema = z.object({
   precision: precisionSchema,
   seq: z.int().describe('The revision it was born at: its place in the room'),
   revision: z.int().describe('The revision of its last change'),
-  authorId: z.uuid().nullable().describe('Null once the account is deleted'),
+  authorId: z.uuid().nullable().describe('Null once the message or the account is deleted'),
   author: authorSchema.nullable(),
   text: z.string().nullable(),
   imageUrl: z.string().nullable(),

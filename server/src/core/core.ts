@@ -38,7 +38,7 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
     db,
     jobs,
     signals: createSignals(),
-    rateLimit: createRateLimits(),
+    rateLimit: createRateLimits(clock),
     async close() {
       await jobs.stop();
       await db.destroy();

@@ -1,12 +1,13 @@
 // Hints between parts of the server. A signal may be lost, so it never carries the only copy.
 import { EventEmitter } from 'node:events';
-import type { Geohash } from '@hereabouts/common';
+import type { Geohash, Vote } from '@hereabouts/common';
 
 interface SignalPayloads {
   'room:changed': { geohash: Geohash };
   /** A session ended, or the account's profile or standing changed: check its sockets again. */
   'account:changed': { userId: string };
   'blocks:changed': { userId: string };
+  'vote:cast': { userId: string; socketId: string; vote: Vote & { geohash: Geohash } };
 }
 type SignalName = keyof SignalPayloads;
 

@@ -1,13 +1,16 @@
 // The tables as Kysely sees them. The migrations create them.
 import type {
+  Author,
   Geohash,
   Language,
   Me,
   MessageStatus,
+  Precision,
+  Quote,
   ReportReason,
   ThemeChoice,
 } from '@hereabouts/common';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 export interface Tables {
   installation: { secretFingerprint: string; epoch: Generated<string> };
@@ -60,6 +63,7 @@ export interface Tables {
     revision: number;
     authorId: string | null;
     clientId: string | null;
+    sendKey: string | null;
     text: string | null;
     imageUrl: string | null;
     imageWidth: number | null;
@@ -71,6 +75,13 @@ export interface Tables {
     dislikeCount: Generated<number>;
     status: Generated<MessageStatus>;
     createdAt: Date;
+  };
+
+  /** A view. `toMessage` decides what of it may be shown. */
+  messageDetails: Selectable<Tables['messages']> & {
+    precision: Precision;
+    author: Author | null;
+    quote: Quote | null;
   };
 
   votes: { messageId: string; userId: string; value: 1 | -1; createdAt: Date };

@@ -1,0 +1,63 @@
+// Only members in good standing hold a socket: checked at the handshake, and again while it is open.
+import { SECOND } from '@hereabouts/common';
+import { sql } from 'kysely';
+import { coalesce } from '../../core/coalesce';
+import type { Core } from '../../core/core';
+import { toRefusal } from '../../core/errors';
+import { requireAccess } from '../../core/http/access';
+import { bearerToken, identifyCaller } from '../auth/sessions';
+import { socketsOf, type LiveServer, type LiveSocket } from './sockets';
+import { leaveRoom } from './visits';
+
+const SWEEP_INTERVAL = 30 * SECOND;
+
+/** Returns a function that stops the sweep. */
+export function guardSockets(core: Core, io: LiveServer): () => void {
+  const { clock, log, signals } = core;
+
+  io.use((socket, next) => {
+    admit(core, socket).then(
+      () => next(),
+      (failure: unknown) => {
+        const data = toRefusal(failure, log).toWire();
+        next(Object.assign(new Error(data.code), { data }));
+      },
+    );
+  });
+
+  signals.on('account:changed', ({ userId }) => {
+    recheck(core, socketsOf(io, userId)).catch((failure: unknown) =>
+      log.warn({ failure }, 'A check of sockets is left to the sweep'),
+    );
+  });
+  const sweep = coalesce(log, () => recheck(core, [...io.sockets.sockets.values()]));
+  return clock.every(SWEEP_INTERVAL, sweep);
+}
+
+async function admit(core: Core, socket: LiveSocket): Promise<void> {
+  const { auth, headers } = socket.handshake;
+  const token = typeof auth.token === 'string' ? auth.token : bearerToken(headers.authorization);
+  const caller = await identifyCaller(core, token);
+  requireAccess(caller, 'member');
+  socket.data = { userId: caller.userId, sessionId: caller.sessionId, lastCallAt: 0 };
+}
+
+async function recheck({ db }: Core, sockets: LiveSocket[]): Promise<void> {
+  if (sockets.length === 0) return;
+  const sessions = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('suspensions', 'suspensions.authSubject', 'users.authSubject')
+    .select('sessions.id')
+    .where(sql<boolean>`sessions.id = any(${sockets.map(({ data }) => data.sessionId)})`)
+    .where('users.deletedAt', 'is', null)
+    .where('suspensions.id', 'is', null)
+    .execute();
+
+  const welcome = new Set(sessions.map(({ id }) => id));
+  for (const socket of sockets.filter(({ data }) => !welcome.has(data.sessionId))) {
+    leaveRoom(socket);
+    // Closing the transport makes the client connect again, and the refusal tells it why.
+    socket.conn.close(true);
+  }
+}

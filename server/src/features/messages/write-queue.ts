@@ -1,0 +1,78 @@
+// One queue a room. Posts and votes that wait together commit together, in one statement.
+import { Refusal, type ErrorCode, type Geohash, type Message } from '@hereabouts/common';
+import { sql } from 'kysely';
+import type { Core } from '../../core/core';
+import { toMessage, type MessageRow } from './to-message';
+
+const MAX_BATCH = 200;
+
+/** A row for `messages` or `votes`, with the columns' own names. */
+interface Write {
+  kind: 'post' | 'vote';
+  row: Record<string, string | number | undefined>;
+}
+
+interface Written {
+  message: Message;
+  /** The same post or vote was there already. */
+  replayed: boolean;
+}
+
+interface Waiting extends Write {
+  resolve: (written: Written) => void;
+  reject: (failure: unknown) => void;
+}
+
+type Answer = MessageRow & { outcome: 'written' | 'replayed' | ErrorCode };
+
+/** Resolves once the write is committed. */
+export type WriteToRoom = (geohash: Geohash, write: Write) => Promise<Written>;
+
+export function createWriteQueue({ db, clock, signals }: Core): WriteToRoom {
+  const queues = new Map<Geohash, Waiting[]>();
+
+  async function commit(geohash: Geohash, batch: Waiting[]): Promise<void> {
+    const posts = batch.filter(({ kind }) => kind === 'post');
+    const votes = batch.filter(({ kind }) => kind === 'vote');
+    const { rows } = await sql<Answer>`
+      select outcome, (message).*
+      from write_to_room(${geohash}, ${asJson(posts)}, ${asJson(votes)}, ${clock.now()})
+    `.execute(db);
+    signals.send('room:changed', { geohash });
+
+    const asked = [...posts, ...votes];
+    rows.forEach((row, index) => {
+      if (row.outcome === 'written' || row.outcome === 'replayed') {
+        asked[index]?.resolve({ message: toMessage(row), replayed: row.outcome === 'replayed' });
+      } else {
+        asked[index]?.reject(new Refusal(row.outcome));
+      }
+    });
+  }
+
+  async function workThrough(geohash: Geohash, queue: Waiting[]): Promise<void> {
+    queues.set(geohash, queue);
+    while (queue.length > 0) {
+      const batch = queue.splice(0, MAX_BATCH);
+      try {
+        await commit(geohash, batch);
+      } catch {
+        // Alone, a bad or racing row fails nobody else. Repeating a write is harmless.
+        for (const write of batch) await commit(geohash, [write]).catch(write.reject);
+      }
+    }
+    queues.delete(geohash);
+  }
+
+  return (geohash, write) =>
+    new Promise((resolve, reject) => {
+      const waiting = { ...write, resolve, reject };
+      const queue = queues.get(geohash);
+      if (queue) queue.push(waiting);
+      else void workThrough(geohash, [waiting]);
+    });
+}
+
+function asJson(writes: Write[]): string {
+  return JSON.stringify(writes.map(({ row }) => row));
+}
