@@ -8,6 +8,7 @@ export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FailedState } from './FailedState';
+export { Fact } from './Fact';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListGroup } from './ListGroup';

@@ -1,0 +1,23 @@
+// The adapters of a real phone.
+import { APP_REDIRECT_URI } from '@hereabouts/common';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+import type { Adapters } from '../src/services/adapters';
+import { createLocator } from '../src/services/location';
+import { createSocketRealtime } from '../src/services/socketRealtime';
+import type { BuildConfig } from './buildConfig';
+import { keychainTokenStore } from './keychain';
+import { startCrashReports } from './sentry';
+
+export function phoneAdapters({ serverUrl, sentryDsn }: BuildConfig): Adapters {
+  return {
+    serverUrl,
+    redirectUri: APP_REDIRECT_URI,
+    tokenStore: keychainTokenStore,
+    storage: AsyncStorage,
+    locate: createLocator(),
+    createRealtime: createSocketRealtime,
+    openSettings: () => void Linking.openSettings(),
+    reportCrash: sentryDsn ? startCrashReports(sentryDsn) : console.error,
+  };
+}

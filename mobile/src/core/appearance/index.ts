@@ -1,0 +1,1 @@
+export { AppearanceProvider, useAdoptAppearance } from './AppearanceProvider';

@@ -1,0 +1,68 @@
+// Whether anyone is signed in, and the steps between.
+import { createStore } from 'zustand';
+import type { Adapters } from '../../services/adapters';
+import { requestToken } from '../../services/signIn';
+import { forgetSignIn, readSignIn, saveSignIn } from './savedSignIn';
+import { closeSession, openSession, type Session } from './session';
+
+export interface SignInState {
+  serverUrl: string;
+  /** `failed` is signed out after a sign-in that went wrong, or after a 401. */
+  status: 'restoring' | 'signedOut' | 'signingIn' | 'failed' | 'signedIn';
+  session: Session | null;
+  restore: () => Promise<void>;
+  signIn: (language: string) => Promise<void>;
+  signOut: () => Promise<void>;
+}
+
+export function createSignInStore(adapters: Adapters) {
+  return createStore<SignInState>((set, get) => {
+    async function begin(token: string) {
+      const session = await openSession(adapters, token, () => {
+        if (get().session === session) void end('failed');
+      });
+      set({ status: 'signedIn', session });
+    }
+
+    async function end(status: 'signedOut' | 'failed') {
+      const { session } = get();
+      if (session) closeSession(session);
+      set({ status, session: null });
+      await forgetSignIn(adapters).catch(adapters.reportCrash);
+    }
+
+    return {
+      serverUrl: adapters.serverUrl,
+      status: 'restoring',
+      session: null,
+
+      async restore() {
+        try {
+          const token = await readSignIn(adapters);
+          // Ending also finishes a wipe that was cut short.
+          await (token ? begin(token) : end('signedOut'));
+        } catch (error) {
+          adapters.reportCrash(error);
+          set({ status: 'failed' });
+        }
+      },
+
+      async signIn(language) {
+        set({ status: 'signingIn' });
+        try {
+          const token = await requestToken(adapters, language);
+          if (token === null) {
+            set({ status: 'signedOut' });
+            return;
+          }
+          await saveSignIn(adapters, token);
+          await begin(token);
+        } catch {
+          set({ status: 'failed' });
+        }
+      },
+
+      signOut: () => end('signedOut'),
+    };
+  });
+}

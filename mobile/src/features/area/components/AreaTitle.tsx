@@ -1,0 +1,16 @@
+// An area's name: its range, then its code.
+import type { Area } from '@hereabouts/common';
+import { Text } from '../../../components/ui';
+import { useAreaWords } from '../hooks/useAreaWords';
+
+export function AreaTitle({ area }: { area: Area }) {
+  const { rangeName } = useAreaWords();
+  return (
+    <Text role="heading" variant="barTitle">
+      {rangeName(area.precision)}{' '}
+      <Text variant="bodyStrong" tone="accent" mono>
+        {area.geohash}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,27 @@
+// Links to the terms and the privacy policy, which the server publishes.
+import { openBrowserAsync } from 'expo-web-browser';
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../components/ui';
+
+export function LegalNote({ serverUrl }: { serverUrl: string }) {
+  const { t, i18n } = useTranslation();
+  const linkTo = (page: string) => (
+    <Text
+      role="link"
+      variant="caption"
+      tone="secondary"
+      style={styles.link}
+      onPress={() => void openBrowserAsync(`${serverUrl}/${page}?ui_locales=${i18n.language}`)}
+    />
+  );
+  const links = { terms: linkTo('terms'), privacy: linkTo('privacy') };
+
+  return (
+    <Text variant="caption" tone="secondary" center>
+      <Trans t={t} i18nKey="auth.legal" components={links} />
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,0 +1,2 @@
+export { AccountGate } from './components/AccountGate';
+export { WelcomeScreen } from './screens/WelcomeScreen';

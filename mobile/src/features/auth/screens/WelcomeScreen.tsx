@@ -1,0 +1,54 @@
+// The first screen: the privacy promise, and the way in.
+import Grid from 'lucide-react-native/icons/grid-3x3';
+import Image from 'lucide-react-native/icons/image';
+import Mail from 'lucide-react-native/icons/mail';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Fact, Logo, Screen, Text } from '../../../components/ui';
+import { useSignInState } from '../../../core/session';
+import { space } from '../../../core/theme';
+import { LegalNote } from '../components/LegalNote';
+
+export function WelcomeScreen() {
+  const { t, i18n } = useTranslation();
+  const { status, serverUrl, signIn } = useSignInState();
+
+  return (
+    <Screen scroll contentStyle={styles.screen}>
+      <View style={styles.story}>
+        <View style={styles.brand}>
+          <Logo size={72} />
+          <Text role="heading" variant="hero" style={styles.name}>
+            {t('auth.appName')}
+          </Text>
+          <Text tone="secondary" center>
+            {t('auth.tagline')}
+          </Text>
+        </View>
+        <Fact icon={Grid} title={t('auth.area.title')} body={t('auth.area.body')} />
+        <Fact icon={Image} title={t('auth.photos.title')} body={t('auth.photos.body')} />
+        <Fact icon={Users} title={t('auth.rooms.title')} body={t('auth.rooms.body')} />
+      </View>
+      {status === 'failed' && (
+        <Text role="alert" variant="secondaryStrong" tone="danger" center>
+          {t('auth.failed')}
+        </Text>
+      )}
+      <Button
+        label={t('auth.signIn')}
+        icon={Mail}
+        busy={status === 'signingIn'}
+        onPress={() => void signIn(i18n.language)}
+      />
+      <LegalNote serverUrl={serverUrl} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { padding: space.xl, paddingBottom: space.lg, gap: space.lg },
+  story: { flexGrow: 1, justifyContent: 'center', gap: 20 },
+  brand: { alignItems: 'center', gap: space.sm, marginBottom: space.xl },
+  name: { marginTop: space.sm },
+});

@@ -1,0 +1,22 @@
+// The routes and their parameters. None carries a position.
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Chat: undefined;
+  Map: undefined;
+  Favorites: undefined;
+  Settings: undefined;
+};
+
+export type MemberRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  YourData: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends MemberRoutes {}
+  }
+}

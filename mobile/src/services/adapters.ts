@@ -1,0 +1,31 @@
+// Everything that an entry point hands to the app.
+import type { Locator } from './location';
+import type { Realtime } from './realtime';
+
+export interface TokenStore {
+  read: () => Promise<string | null>;
+  write: (token: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface Adapters {
+  /** With no slash at the end. */
+  serverUrl: string;
+  /** Where the server's sign-in pages return to. */
+  redirectUri: string;
+  tokenStore: TokenStore;
+  storage: KeyValueStorage;
+  locate: Locator;
+  createRealtime: (serverUrl: string, token: string) => Realtime;
+  /** Opens the system's settings for this app. */
+  openSettings: () => void;
+  reportCrash: (error: unknown) => void;
+}
