@@ -1,5 +1,6 @@
 // Stands in for native code, with each library's own mock where it has one.
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import '../../src/i18n';
@@ -35,3 +36,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // With a cold cache, Jest compiles lazily loaded modules while a test is already waiting.
 configure({ asyncUtilTimeout: 15_000 });
 setUpTests();
+
+// react-query's five-minute cache timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, ms) => setTimeout(run, ms).unref(),
+  setInterval: (run, ms) => setInterval(run, ms).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
