@@ -8,6 +8,7 @@ import { createSocketRealtime } from '../src/services/socketRealtime';
 import type { BuildConfig } from './buildConfig';
 import { keychainTokenStore } from './keychain';
 import { startCrashReports } from './sentry';
+import { createJsonSharing } from './shareJsonFile';
 
 export function phoneAdapters({ serverUrl, sentryDsn }: BuildConfig): Adapters {
   return {
@@ -18,6 +19,7 @@ export function phoneAdapters({ serverUrl, sentryDsn }: BuildConfig): Adapters {
     locate: createLocator(),
     createRealtime: createSocketRealtime,
     openSettings: () => void Linking.openSettings(),
+    shareJsonFile: createJsonSharing(),
     reportCrash: sentryDsn ? startCrashReports(sentryDsn) : console.error,
   };
 }

@@ -2,6 +2,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useKeepConnected } from '../core/network';
 import { YourDataScreen } from '../features/privacy';
+import { EditOwnProfileScreen, UserProfileScreen } from '../features/profile';
+import {
+  BlockListScreen,
+  ReviewScreen,
+  SuspensionsScreen,
+  useFollowBlocks,
+} from '../features/safety';
+import { AboutScreen, AreaPostsScreen, YourPostsScreen } from '../features/settings';
 import { TabNavigator } from './TabNavigator';
 import type { MemberRoutes } from './types';
 
@@ -9,11 +17,20 @@ const Stack = createNativeStackNavigator<MemberRoutes>();
 
 export function MemberNavigator() {
   useKeepConnected();
+  useFollowBlocks();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+      <Stack.Screen name="EditProfile" component={EditOwnProfileScreen} />
       <Stack.Screen name="YourData" component={YourDataScreen} />
+      <Stack.Screen name="YourPosts" component={YourPostsScreen} />
+      <Stack.Screen name="AreaPosts" component={AreaPostsScreen} />
+      <Stack.Screen name="BlockList" component={BlockListScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Suspensions" component={SuspensionsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,10 +5,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../core/theme';
 import { NoAreaYet, useStartsOnMap } from '../features/area';
+import { SettingsScreen } from '../features/settings';
 import type { TabRoutes } from './types';
 
 // At the default height the labels clip.
@@ -41,6 +43,11 @@ export function TabNavigator() {
       }}
     >
       <Tabs.Screen name="Chat" component={NoAreaYet} options={tab(t('tabs.chat'), MessageCircle)} />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab(t('tabs.settings'), Settings)}
+      />
     </Tabs.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 // The routes and their parameters. None carries a position.
+import type { Area } from '@hereabouts/common';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
@@ -10,7 +11,15 @@ export type TabRoutes = {
 
 export type MemberRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  UserProfile: { userId: string };
+  EditProfile: undefined;
   YourData: undefined;
+  YourPosts: undefined;
+  AreaPosts: { area: Area };
+  BlockList: undefined;
+  Review: undefined;
+  Suspensions: undefined;
+  About: undefined;
 };
 
 declare global {

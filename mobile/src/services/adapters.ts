@@ -27,5 +27,7 @@ export interface Adapters {
   createRealtime: (serverUrl: string, token: string) => Realtime;
   /** Opens the system's settings for this app. */
   openSettings: () => void;
+  /** Lets the member save or send a file. */
+  shareJsonFile: (name: string, json: string) => Promise<void>;
   reportCrash: (error: unknown) => void;
 }

@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles, radius, space, TOUCH_TARGET } from '../../core/theme';
+import { errorText } from '../../i18n';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,6 +27,10 @@ const hideToast = () => useToast.setState({ toast: null });
 export function showToast(toast: Toast): void {
   useToast.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.text);
+}
+
+export function showFailure(error: unknown): void {
+  showToast({ text: errorText(error) });
 }
 
 export function ToastHost() {

@@ -8,7 +8,7 @@ import type { KeyValueStorage } from '../../services/adapters';
 import { requiredContext } from '../requiredContext';
 import { ThemeProvider } from '../theme';
 
-type Appearance = Pick<Me, 'theme' | 'language'>;
+export type Appearance = Pick<Me, 'theme' | 'language'>;
 
 function createAppearanceStore(storage: KeyValueStorage, onLoaded: () => void) {
   const store = createStore<Appearance>()(

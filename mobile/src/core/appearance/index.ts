@@ -1,1 +1,2 @@
-export { AppearanceProvider, useAdoptAppearance } from './AppearanceProvider';
+export { useAppearanceChoice, useFollowAccountAppearance } from './accountAppearance';
+export { AppearanceProvider } from './AppearanceProvider';

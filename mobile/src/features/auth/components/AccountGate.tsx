@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FailedState, Logo, Screen } from '../../../components/ui';
-import { useAdoptAppearance } from '../../../core/appearance';
+import { useFollowAccountAppearance } from '../../../core/appearance';
 import { MeContext, meQuery, useSession } from '../../../core/session';
 
 export function AccountGate({ children }: { children: ReactNode }) {
@@ -27,7 +27,7 @@ export function AccountGate({ children }: { children: ReactNode }) {
 }
 
 function KnownAccount({ me, children }: { me: Me; children: ReactNode }) {
-  useAdoptAppearance(me);
+  useFollowAccountAppearance(me);
   return <MeContext value={me}>{children}</MeContext>;
 }
 

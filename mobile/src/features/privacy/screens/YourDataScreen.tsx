@@ -1,11 +1,12 @@
 // Who can see what, in plain words.
 import { useNavigation } from '@react-navigation/native';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Map from 'lucide-react-native/icons/map';
 import Server from 'lucide-react-native/icons/server';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Fact, ListGroup, Screen, TopBar } from '../../../components/ui';
+import { Fact, ListGroup, ListRow, Screen, TopBar } from '../../../components/ui';
 import { space } from '../../../core/theme';
 import { useOpenArea, useOwnCell } from '../../area';
 import { NestedCodes } from '../components/NestedCodes';
@@ -31,6 +32,15 @@ export function YourDataScreen() {
     >
       <WhatLeaves cell={open?.geohash ?? null} />
       <NestedCodes ownCell={ownCell} open={open} />
+      <ListGroup>
+        <ListRow
+          chevron
+          icon={Footprints}
+          label={t('settings.posts.title')}
+          detail={t('settings.posts.summary')}
+          onPress={() => navigation.navigate('YourPosts')}
+        />
+      </ListGroup>
       <ListGroup title={t('privacy.whoSees')}>
         {ONLOOKERS.map(({ name, icon }) => (
           <View key={name} style={styles.onlooker}>

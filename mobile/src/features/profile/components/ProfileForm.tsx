@@ -1,0 +1,69 @@
+// Photo, username and bio, above the Save button.
+import { LIMITS, textLength } from '@hereabouts/common';
+import { useState } from 'react';
+import { useController, useFormState, type FieldError } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Text, TextField } from '../../../components/ui';
+import { useMe } from '../../../core/session';
+import { space } from '../../../core/theme';
+import { errorText } from '../../../i18n';
+import type { useProfileForm } from '../hooks/useProfileForm';
+
+const explain = (error?: Pick<FieldError, 'message'>) => error && errorText(error.message);
+
+export function ProfileForm({ control, save }: ReturnType<typeof useProfileForm>) {
+  const { t } = useTranslation();
+  const { id } = useMe();
+  const { errors, isSubmitting } = useFormState({ control });
+  const { onChange: setUsername, ...username } = useController({ control, name: 'username' }).field;
+  const { onChange: setBio, ...bio } = useController({ control, name: 'bio' }).field;
+  const { onChange: setPhotoUrl, value: photoUrl } = useController({
+    control,
+    name: 'photoUrl',
+  }).field;
+  const [uploading, setUploading] = useState(false);
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        {...username}
+        onChangeText={setUsername}
+        label={t('profile.username')}
+        hint={t('profile.usernameHint', {
+          min: LIMITS.usernameMinLength,
+          max: LIMITS.usernameMaxLength,
+        })}
+        error={explain(errors.username)}
+        counter={{ length: textLength(username.value), max: LIMITS.usernameMaxLength }}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <TextField
+        {...bio}
+        onChangeText={setBio}
+        label={t('profile.bio')}
+        placeholder={t('profile.bioPlaceholder')}
+        hint={t('profile.bioHint')}
+        error={explain(errors.bio)}
+        counter={{ length: textLength(bio.value), max: LIMITS.bioLength }}
+        multiline
+      />
+      <View style={styles.foot}>
+        {errors.root && (
+          <Text role="alert" aria-live="polite" variant="secondary" tone="danger" center>
+            {explain(errors.root)}
+          </Text>
+        )}
+        <Button label={t('common.save')} busy={isSubmitting} disabled={uploading} onPress={save} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 1, gap: space.lg + space.xs },
+  foot: { flexGrow: 1, justifyContent: 'flex-end', gap: space.md },
+});

@@ -1,0 +1,31 @@
+// Changes the member's photo, username and bio.
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '../../../components/DetailScreen';
+import { showToast } from '../../../components/ui';
+import { ProfileForm } from '../components/ProfileForm';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useProfileForm } from '../hooks/useProfileForm';
+
+export function EditOwnProfileScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useProfileForm();
+  const { isDirty, isSubmitSuccessful: saved } = useFormState({ control: form.control });
+
+  useDiscardGuard(isDirty && !saved);
+  // In an effect, so that the guard has stood down before the screen leaves.
+  useEffect(() => {
+    if (!saved) return;
+    showToast({ text: t('profile.saved') });
+    navigation.goBack();
+  }, [saved, navigation, t]);
+
+  return (
+    <DetailScreen title={t('profile.edit')}>
+      <ProfileForm {...form} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,41 @@
+// A member on a list, with the one action that takes them off it.
+import type { Author } from '@hereabouts/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, Button, ListRow } from '../../../components/ui';
+
+interface Props {
+  user: Author | null;
+  detail: string;
+  action: string;
+  busy: boolean;
+  onPress: () => void;
+}
+
+export function MemberRow({ user, detail, action, busy, onPress }: Props) {
+  const { t } = useTranslation();
+  const name = user?.username ?? t('common.deletedUser');
+
+  return (
+    <ListRow
+      left={<Avatar id={user?.id ?? null} name={user?.username ?? null} size={40} />}
+      label={name}
+      detail={detail}
+      right={
+        <Button
+          label={action}
+          aria-label={`${action} ${name}`}
+          variant="ghost"
+          size="small"
+          busy={busy}
+          onPress={onPress}
+          style={styles.action}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { maxWidth: '45%', minWidth: 44, paddingHorizontal: 0 },
+});
