@@ -13,6 +13,8 @@ await build({
   entryPoints: [
     // The server
     'src/main.ts',
+    // The operator's commands
+    'src/cli.ts',
   ],
   entryNames: '[name]',
   outdir,

@@ -1,4 +1,5 @@
 // What every feature is handed.
+import { loadBlockedWords, type RefuseBlockedWords } from './blocked-words';
 import type { Clock } from './clock';
 import { connect, type Database } from './database/connect';
 import { checkSecret } from './database/installation';
@@ -17,10 +18,12 @@ export interface Core {
   jobs: Jobs;
   signals: Signals;
   rateLimit: DefineRateLimit;
+  refuseBlockedWords: RefuseBlockedWords;
   close(): Promise<void>;
 }
 
 export async function openCore(settings: Settings, clock: Clock, log: Log): Promise<Core> {
+  const refuseBlockedWords = await loadBlockedWords(settings.BLOCKED_WORDS_FILE);
   const { db, pool } = connect(settings.DATABASE_URL, log);
   try {
     await migrate(db, pool);
@@ -39,6 +42,7 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
     jobs,
     signals: createSignals(),
     rateLimit: createRateLimits(clock),
+    refuseBlockedWords,
     async close() {
       await jobs.stop();
       await db.destroy();

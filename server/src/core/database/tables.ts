@@ -1,6 +1,7 @@
 // The tables as Kysely sees them. The migrations create them.
 import type {
   Author,
+  Decision,
   Geohash,
   Language,
   Me,
@@ -29,6 +30,7 @@ export interface Tables {
     moderator: Generated<boolean>;
     createdAt: Date;
     deletedAt: Date | null;
+    deleteMessages: Generated<boolean>;
   };
 
   sessions: { id: Generated<string>; userId: string; tokenHash: string; lastUsedAt: Date };
@@ -93,6 +95,16 @@ export interface Tables {
     messageId: string;
     reporterId: string | null;
     reason: ReportReason;
+    reviewed: Generated<boolean>;
+    createdAt: Date;
+  };
+
+  decisions: {
+    id: Generated<string>;
+    action: Decision['action'] | 'lift';
+    moderatorId: string | null;
+    memberId: string | null;
+    messageId: string | null;
     createdAt: Date;
   };
 }

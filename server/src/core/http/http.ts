@@ -9,7 +9,7 @@ import type { Core } from '../core';
 import { toRefusal } from '../errors';
 
 const BODY_BYTES = 16_384;
-const noQuery = z.strictObject({});
+const noFields = z.strictObject({});
 
 export type Http = Awaited<ReturnType<typeof createHttp>>['http'];
 
@@ -28,7 +28,20 @@ export async function createHttp({ settings, log }: Core, corsOrigins: string[])
   // An API route that declares no query takes none, so a position cannot be smuggled in.
   http.addHook('onRoute', (route) => {
     if (route.config?.access === 'public' || route.method === 'OPTIONS') return;
-    route.schema = { querystring: noQuery, ...route.schema };
+    route.schema = { querystring: noFields, ...route.schema };
+  });
+  // Likewise with a body.
+  http.addHook('preValidation', (request, _reply, done) => {
+    if (!request.routeOptions.schema?.body && !request.is404) {
+      parseOrRefuse(noFields, request.body ?? {});
+    }
+    done();
+  });
+  // Clients name a content type even when they send nothing, which Fastify would refuse.
+  http.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+    const sendsNothing = !headers['transfer-encoding'] && !Number(headers['content-length']);
+    if (sendsNothing) delete headers['content-type'];
+    done();
   });
 
   http.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')));

@@ -21,9 +21,13 @@ export const accounts = sql`
     post_lifetime_days smallint,
     moderator boolean not null default false,
     created_at timestamptz not null,
-    deleted_at timestamptz
+    -- Marks a deletion under way. The row goes last.
+    deleted_at timestamptz,
+    delete_messages boolean not null default false
   );
   create unique index users_username on users (lower(username collate "C"));
+  create index on users (id) where deleted_at is not null;
+  create index on users (id) where post_lifetime_days is not null;
 
   create table sessions (
     id uuid primary key default gen_random_uuid(),
@@ -32,6 +36,7 @@ export const accounts = sql`
     last_used_at timestamptz not null
   );
   create index on sessions (user_id);
+  create index on sessions (last_used_at);
 
   create table email_codes (
     ticket_hash text primary key,

@@ -15,8 +15,33 @@ export const safety = sql`
     message_id uuid not null references messages,
     reporter_id uuid references users on delete set null,
     reason text not null check (reason in ('spam', 'abuse', 'other')),
+    reviewed boolean not null default false,
     created_at timestamptz not null,
     unique (message_id, reporter_id)
   );
   create index on reports (reporter_id);
+  create index on reports (message_id) where not reviewed;
+
+  -- With the message gone, a report would only say where its reporter has been.
+  create function drop_reports() returns trigger language plpgsql as $$
+  begin
+    delete from reports where message_id = new.id;
+    return null;
+  end $$;
+  create trigger drop_reports after update of status on messages
+  for each row when (new.status = 'deleted') execute function drop_reports();
+
+  create table decisions (
+    id uuid primary key default gen_random_uuid(),
+    action text not null check (action in ('restore', 'remove', 'suspend', 'lift')),
+    moderator_id uuid references users on delete set null,
+    member_id uuid references users on delete set null,
+    message_id uuid references messages,
+    created_at timestamptz not null
+  );
+  create index on decisions (moderator_id);
+  create index on decisions (member_id);
+
+  -- What deleted accounts left in a room.
+  create index on messages (geohash, seq) where author_id is null and status <> 'deleted';
 `;

@@ -1,5 +1,6 @@
 // The steps that prove an address: ask for it, mail a code, check the code.
 import type { Language } from '@hereabouts/common';
+import type { SafeHtml } from '@remix-run/html-template';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
@@ -18,6 +19,8 @@ interface CodeFlow<Carried> {
   path: string;
   /** Picks what the forms must pass on out of a request's fields. Runs at every step. */
   carry: (fields: unknown) => Carried;
+  /** Shows the carried fields on the first page, which otherwise hides them. */
+  ask?: (language: Language, carried: Carried) => SafeHtml;
   finish: (
     reply: FastifyReply,
     proof: { authSubject: string; language: Language; carried: Carried },
@@ -33,12 +36,12 @@ export function codeFlowRoutes<Carried extends Record<string, string>>(
   pages: Http,
   core: Core,
   mailer: Mailer,
-  { purpose, path, carry, finish }: CodeFlow<Carried>,
+  { purpose, path, carry, ask, finish }: CodeFlow<Carried>,
 ): void {
   function step(request: FastifyRequest, reply: FastifyReply) {
     const language = languageOf(request);
     const carried = carry(request.body ?? request.query);
-    const form: Form = { language, purpose, path, hidden: { ...carried, ui_locales: language } };
+    const form: Form = { language, purpose, path, carried, questions: ask?.(language, carried) };
     const show = (status: number, page: Page) =>
       sendPage(reply.status(status), page, carried.redirect_uri);
     return { language, carried, form, show };

@@ -10,7 +10,8 @@ export interface Form {
   purpose: CodePurpose;
   path: string;
   /** Passed on from form to form. */
-  hidden: Record<string, string>;
+  carried: Record<string, string>;
+  questions: SafeHtml | undefined;
 }
 
 type EmailProblem = 'invalid' | 'throttled' | 'unsent' | 'dead';
@@ -23,7 +24,7 @@ export function emailPage(form: Form, typed: string, problem?: EmailProblem): Pa
     title: t(`${form.purpose}.title`),
     intro: t(`${form.purpose}.intro`),
     content: html`<form method="post" action="${form.path}" novalidate>
-      ${hiddenFields(form.hidden)}
+      ${hiddenFields({ ui_locales: form.language })}
       ${field({
         name: 'email',
         label: t('emailForm.label'),
@@ -31,6 +32,7 @@ export function emailPage(form: Form, typed: string, problem?: EmailProblem): Pa
         problem: problem && t(`emailForm.${problem}`),
         attributes: html`type="email" autocomplete="email" autocapitalize="none" value="${typed}"`,
       })}
+      ${form.questions ?? hiddenFields(form.carried)}
       <button type="submit">${t('emailForm.submit')}</button>
     </form>`,
   };
@@ -48,6 +50,7 @@ export function codePage(
 ): Page {
   const t = translator(form.language);
   const facts = { digits: CODE_DIGITS, minutes: CODE_MINUTES };
+  const carried = { ...form.carried, ui_locales: form.language };
   const resent = news === 'resent';
   return {
     language: form.language,
@@ -55,7 +58,7 @@ export function codePage(
     intro: html`${t(resent ? 'codeForm.resent' : 'codeForm.intro', facts)}
       <strong>${sentTo}</strong>`,
     content: html`<form method="post" action="${form.path}/code" novalidate>
-      ${hiddenFields({ ...form.hidden, ticket, sentTo })}
+      ${hiddenFields({ ...carried, ticket, sentTo })}
       ${field({
         name: 'code',
         label: t('codeForm.label'),
@@ -63,10 +66,10 @@ export function codePage(
         problem: news && !resent ? t(`codeForm.${news}`, facts) : undefined,
         attributes: html`type="text" inputmode="numeric" autocomplete="one-time-code"`,
       })}
-      <button type="submit">${t(`${form.purpose}.confirm`)}</button>
+      <button type="submit" class="${form.purpose}">${t(`${form.purpose}.confirm`)}</button>
       <div class="links">
         <button formaction="${form.path}">${t('codeForm.resend')}</button>
-        <a href="${form.path}?${String(new URLSearchParams(form.hidden))}"
+        <a href="${form.path}?${String(new URLSearchParams(carried))}"
           >${t('codeForm.otherAddress')}</a
         >
       </div>

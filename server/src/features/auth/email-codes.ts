@@ -8,7 +8,7 @@ export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
 
-export type CodePurpose = 'signIn';
+export type CodePurpose = 'signIn' | 'deletion';
 
 /** A code works only with the ticket in the form that asked for it, and only for that purpose. */
 interface Claim {

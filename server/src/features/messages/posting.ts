@@ -9,6 +9,7 @@ export function createPosting(core: Core, writeToRoom: WriteToRoom) {
   const limit = core.rateLimit({ name: 'posts', uses: LIMITS.messagesPerMinute, windowMs: MINUTE });
 
   async function write(authorId: string, sendKey: string, draft: NewMessage): Promise<Message> {
+    core.refuseBlockedWords(draft.text, draft.imageAlt);
     const use = await limit(authorId);
     try {
       const row = toRow(authorId, sendKey, draft);

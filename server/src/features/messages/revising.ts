@@ -54,7 +54,7 @@ export async function deleteMessages(room: LockedRoom, ids: string[]): Promise<v
 
 export async function anonymiseMessages(room: LockedRoom, ids: string[]): Promise<void> {
   const nobody = { authorId: null, clientId: null, sendKey: null };
-  await reviseWithReplies(room, ids, sql`author_id is not null`, nobody);
+  await reviseWithReplies(room, ids, sql`status <> 'deleted'`, nobody);
 }
 
 /** Takes back all of a member's votes in the room, and corrects the counts. */

@@ -75,7 +75,7 @@ button {
   min-height: 50px; padding: 8px 16px; border: 0; border-radius: 12px;
   background: var(--action); color: #fff; font-weight: 600; cursor: pointer;
 }
-button.danger { background: var(--danger-action); }
+button.deletion { background: var(--danger-action); }
 button:active, a:active { opacity: 0.7; }
 .links { display: flex; flex-wrap: wrap; column-gap: 24px; justify-content: center; }
 .links > * {

@@ -25,6 +25,7 @@ export async function changeMe(core: Core, caller: Caller, changes: MeChanges): 
   const othersWillSee = [username, bio, photoUrl].some((field) => field !== undefined);
   if (othersWillSee && caller.suspended) throw new Refusal('suspended');
   if (username && isReservedName(username)) throw new Refusal('username_taken');
+  core.refuseBlockedWords(username, bio);
   if (Object.keys(changes).length === 0) return;
 
   await core.db

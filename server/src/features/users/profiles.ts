@@ -1,5 +1,5 @@
 // Members as others see them.
-import type { Profile } from '@hereabouts/common';
+import { Refusal, type Profile } from '@hereabouts/common';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../core/database/connect';
 
@@ -13,4 +13,10 @@ export async function readProfiles(db: Database, ids: string[]): Promise<Profile
     .$narrowType<{ username: NotNull }>()
     .execute();
   return users.map((user) => ({ ...user, createdAt: user.createdAt.toISOString() }));
+}
+
+export async function readProfile(db: Database, id: string): Promise<Profile> {
+  const [profile] = await readProfiles(db, [id]);
+  if (!profile) throw new Refusal('not_found');
+  return profile;
 }

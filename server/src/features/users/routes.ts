@@ -6,13 +6,12 @@ import {
   meSchema,
   MINUTE,
   profileSchema,
-  Refusal,
 } from '@hereabouts/common';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
 import type { Http } from '../../core/http/http';
 import { changeMe, readMe } from './me';
-import { readProfiles } from './profiles';
+import { readProfile, readProfiles } from './profiles';
 
 const idList = z
   .string()
@@ -70,10 +69,6 @@ export function userRoutes(http: Http, core: Core): void {
         response: { 200: profileSchema },
       },
     },
-    async ({ params }) => {
-      const [profile] = await readProfiles(core.db, [params.id]);
-      if (!profile) throw new Refusal('not_found');
-      return profile;
-    },
+    ({ params }) => readProfile(core.db, params.id),
   );
 }
