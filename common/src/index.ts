@@ -4,6 +4,7 @@ export type * from './events';
 export * from './geohash';
 export * from './languages';
 export * from './limits';
+export * from './pictures';
 export * from './ranges';
 export * from './schemas/about';
 export * from './schemas/activity';

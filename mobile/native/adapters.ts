@@ -4,9 +4,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import type { Adapters } from '../src/services/adapters';
 import { createLocator } from '../src/services/location';
+import { multipartUpload } from '../src/services/photos/upload';
 import { createSocketRealtime } from '../src/services/socketRealtime';
 import type { BuildConfig } from './buildConfig';
 import { keychainTokenStore } from './keychain';
+import { phonePhotoFiles } from './photoFiles';
 import { startCrashReports } from './sentry';
 import { createJsonSharing } from './shareJsonFile';
 
@@ -18,6 +20,8 @@ export function phoneAdapters({ serverUrl, sentryDsn }: BuildConfig): Adapters {
     storage: AsyncStorage,
     locate: createLocator(),
     createRealtime: createSocketRealtime,
+    photoFiles: phonePhotoFiles,
+    uploadMedia: multipartUpload(),
     openSettings: () => void Linking.openSettings(),
     shareJsonFile: createJsonSharing(),
     reportCrash: sentryDsn ? startCrashReports(sentryDsn) : console.error,

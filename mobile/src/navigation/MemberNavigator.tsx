@@ -1,6 +1,7 @@
 // The tabs, and the screens that open over them.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useKeepConnected } from '../core/network';
+import { PhotoPreviewScreen, PhotoViewerScreen } from '../features/photos';
 import { YourDataScreen } from '../features/privacy';
 import { EditOwnProfileScreen, UserProfileScreen } from '../features/profile';
 import {
@@ -31,6 +32,11 @@ export function MemberNavigator() {
       <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="Suspensions" component={SuspensionsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      {/* Their own drags would compete with the swipe back. */}
+      <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+        <Stack.Screen name="PhotoPreview" component={PhotoPreviewScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -20,6 +20,8 @@ export type MemberRoutes = {
   Review: undefined;
   Suspensions: undefined;
   About: undefined;
+  PhotoPreview: undefined;
+  PhotoViewer: { imageUrl: string; width: number; height: number; alt: string | null };
 };
 
 declare global {

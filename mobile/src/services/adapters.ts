@@ -1,5 +1,7 @@
 // Everything that an entry point hands to the app.
 import type { Locator } from './location';
+import type { PhotoFiles } from './photos/files';
+import type { MediaUpload } from './photos/upload';
 import type { Realtime } from './realtime';
 
 export interface TokenStore {
@@ -25,6 +27,8 @@ export interface Adapters {
   storage: KeyValueStorage;
   locate: Locator;
   createRealtime: (serverUrl: string, token: string) => Realtime;
+  photoFiles: PhotoFiles;
+  uploadMedia: MediaUpload;
   /** Opens the system's settings for this app. */
   openSettings: () => void;
   /** Lets the member save or send a file. */

@@ -2,6 +2,7 @@
 import { act, render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../App';
+import { localUpload, memoryPhotoFiles } from './memoryPhotos';
 import { memoryRest } from './memoryRest';
 import { memorySocket } from './memorySocket';
 
@@ -58,6 +59,8 @@ export function createPhone({ me = {}, routes = {}, adapters: ownAdapters = {} }
     },
     locate: jest.fn(async () => locatedIn('u33d9k')),
     createRealtime: () => socket.realtime,
+    photoFiles: memoryPhotoFiles(),
+    uploadMedia: jest.fn(localUpload),
     openSettings: jest.fn(),
     reportCrash: (error) => {
       throw error;

@@ -23,6 +23,7 @@ export async function forgetSignIn(adapters: Adapters): Promise<void> {
   await storage.removeItem(MARKER);
   await Promise.all([
     wipeSessionStorage(storage),
+    adapters.photoFiles.keepOnly([]),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]);
