@@ -1,0 +1,22 @@
+// What the app is handed in a browser.
+import type { Adapters } from '@hereabouts/mobile/src/services/adapters';
+import { createLocator } from '@hereabouts/mobile/src/services/location';
+import { createSocketRealtime } from '@hereabouts/mobile/src/services/socketRealtime';
+import { showToast } from '@hereabouts/mobile/src/components/ui';
+import { RETURN_PATH, SERVER_PORT } from '../../ports';
+import { tabStorage, tabTokenStore } from './tabStorage';
+
+// Each browser test has a server of its own, and leaves its address in the tab.
+const serverUrl =
+  sessionStorage.getItem('dev/server') ?? `http://${location.hostname}:${SERVER_PORT}`;
+
+export const adapters: Adapters = {
+  serverUrl,
+  redirectUri: location.origin + RETURN_PATH,
+  tokenStore: tabTokenStore,
+  storage: tabStorage,
+  locate: createLocator(),
+  createRealtime: createSocketRealtime,
+  openSettings: () => showToast({ text: 'On a phone, this opens the system settings.' }),
+  reportCrash: console.error,
+};

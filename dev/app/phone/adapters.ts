@@ -1,0 +1,12 @@
+// What the app is handed on a phone in development: the real adapters, aimed at this computer.
+import { phoneAdapters } from '@hereabouts/mobile/native/adapters';
+import type { Adapters } from '@hereabouts/mobile/src/services/adapters';
+import Constants from 'expo-constants';
+import { SERVER_PORT } from '../../ports';
+
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? '127.0.0.1'}`);
+const serverUrl = `http://${hostname}:${SERVER_PORT}`;
+
+export const adapters: Adapters = {
+  ...phoneAdapters({ serverUrl }),
+};

@@ -1,0 +1,12 @@
+// What the dev panel asks of the stand-ins. Every path here is under /dev, and needs no session.
+import type { Http } from '@hereabouts/server/core/http/http';
+import type { StandIns } from './stand-ins';
+
+export function devRoutes(dev: Http, standIns: StandIns): void {
+  dev.get('/inbox', () =>
+    standIns.mailer.mails
+      .slice(-5)
+      .reverse()
+      .map(({ to, code }) => ({ to, code })),
+  );
+}

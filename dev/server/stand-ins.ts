@@ -1,0 +1,16 @@
+// What the dev server is handed in place of the operator's services. Keys are adapter names.
+import { createInbox, type ReceivedMail } from './inbox';
+
+interface Options {
+  /** A folder that lasts as long as the database. */
+  dataFolder: string;
+  onMail?: (mail: ReceivedMail) => void;
+}
+
+export type StandIns = ReturnType<typeof createStandIns>;
+
+export function createStandIns(options: Options) {
+  return {
+    mailer: createInbox(options.onMail),
+  };
+}

@@ -1,0 +1,8 @@
+// The scenes, with their pictures saved in screenshots/.
+import { defineConfig } from '@playwright/test';
+import tests from './playwright.config';
+
+export default defineConfig(tests, {
+  testMatch: 'scenes/*.scenes.ts',
+  use: { deviceScaleFactor: 2, picturesFolder: `${import.meta.dirname}/../screenshots` },
+});

@@ -1,0 +1,27 @@
+// Collects what the pages complain of, so that a test fails on whatever it did not expect.
+import type { BrowserContext } from '@playwright/test';
+
+/** What Chromium prints by itself when a request finds no network or no server. */
+export const UNREACHABLE =
+  /net::ERR_(INTERNET_DISCONNECTED|CONNECTION_\w+|EMPTY_RESPONSE)|^WebSocket connection to/;
+
+export type ConsoleWatch = ReturnType<typeof watchConsole>;
+
+export function watchConsole() {
+  const complaints: string[] = [];
+  const allowed: RegExp[] = [];
+
+  return {
+    allow: (...patterns: RegExp[]) => void allowed.push(...patterns),
+    unexpected: () => complaints.filter((text) => !allowed.some((pattern) => pattern.test(text))),
+    listenTo(context: BrowserContext) {
+      context.on('weberror', (thrown) =>
+        complaints.push(thrown.error().stack || String(thrown.error())),
+      );
+      context.on('console', (message) => {
+        if (!['error', 'warning'].includes(message.type())) return;
+        complaints.push(`${message.text()} (${message.location().url})`);
+      });
+    },
+  };
+}
