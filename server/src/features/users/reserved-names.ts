@@ -21,5 +21,5 @@ const ROLES = new Set([
 /** Case, digits and underscores disguise nothing: `Admin_1` is reserved, `badminton` is not. */
 export function isReservedName(username: string): boolean {
   const letters = username.toLowerCase().replace(/[\d_]/g, '');
-  return ROLES.has(letters) || /(?<![tw])hereabouts/.test(letters);
+  return ROLES.has(letters) || /(?<!w|^t)hereabouts/.test(letters);
 }
