@@ -9,6 +9,9 @@ export interface OnlineCount extends Area {
   count: number;
 }
 
+/** A vote from another of the member's devices, with the revision that it gave the message. */
+export type OwnVote = Vote & Pick<Message, 'geohash' | 'revision'>;
+
 /** What each client event carries, and what its acknowledgement adds to `ok`. */
 export interface ClientCalls {
   join: { input: [area: Area]; result: { count: number } };
@@ -26,9 +29,11 @@ export type ClientEvents = {
 };
 
 export interface ServerEvents {
+  /** Every change up to the highest revision here has been sent, so a cursor may move to it. */
   'message:new': (...messages: Message[]) => void;
+  /** May run ahead of posts with lower revisions, so it moves no cursor. */
   'message:update': (...messages: Message[]) => void;
   'presence:count': (online: OnlineCount) => void;
-  'vote:mine': (vote: Vote & Pick<Area, 'geohash'>) => void;
+  'vote:mine': (vote: OwnVote) => void;
   'blocks:changed': () => void;
 }

@@ -4,6 +4,7 @@ import { openCore } from './core/core';
 import { healthRoute } from './core/http/health';
 import { createHttp } from './core/http/http';
 import { describeApi } from './core/http/openapi';
+import { limitRequests } from './core/http/request-limit';
 import type { Log } from './core/logging';
 import type { Mailer } from './core/mail';
 import type { Settings } from './core/settings';
@@ -43,6 +44,7 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
 
   await describeApi(http, core);
   guardRoutes(http, core);
+  limitRequests(http, core);
   healthRoute(http, core);
   aboutRoute(http, { contactEmail: settings.CONTACT_EMAIL, pushAvailable: false });
   await addPages(http, core, (pages) => {
@@ -69,7 +71,11 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
     messaging,
     live,
     /** Starts answering, and returns the address. Background work starts with `core.jobs.start`. */
-    listen: (): Promise<string> => http.listen({ host: settings.HOST, port: settings.PORT }),
+    async listen(): Promise<string> {
+      const { HOST, PORT, METRICS_PORT } = settings;
+      if (METRICS_PORT !== undefined) await core.metrics.serve(HOST, METRICS_PORT);
+      return http.listen({ host: HOST, port: PORT });
+    },
     async close(): Promise<void> {
       await http.close();
       await core.close();

@@ -5,6 +5,7 @@ import { systemClock } from './core/clock';
 import { createLog } from './core/logging';
 import { createSmtpMailer } from './core/mail';
 import { readSettings, StartupError } from './core/settings';
+import { closeOnSignal } from './core/shutdown';
 
 try {
   const settings = readSettings(process.env);
@@ -18,9 +19,8 @@ try {
   });
   await server.core.jobs.start();
   await server.listen();
+  closeOnSignal(log, () => server.close());
   log.info({ port: settings.PORT }, 'Listening');
-
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
 } catch (failure) {
   console.error(failure instanceof StartupError ? failure.message : failure);
   process.exit(1);

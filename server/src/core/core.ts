@@ -1,12 +1,15 @@
 // What every feature is handed.
 import { loadBlockedWords, type RefuseBlockedWords } from './blocked-words';
+import type { Redis } from 'ioredis';
 import type { Clock } from './clock';
 import { connect, type Database } from './database/connect';
 import { checkSecret } from './database/installation';
 import { migrate } from './database/migrate';
 import { createJobs, type Jobs } from './jobs';
 import type { Log } from './logging';
+import { createMetrics, type Metrics } from './metrics';
 import { createRateLimits, type DefineRateLimit } from './rate-limits';
+import { connectRedis } from './redis';
 import type { Settings } from './settings';
 import { createSignals, type Signals } from './signals';
 
@@ -16,6 +19,9 @@ export interface Core {
   log: Log;
   db: Database;
   jobs: Jobs;
+  /** Only where several processes share the work. */
+  redis: Redis | undefined;
+  metrics: Metrics;
   signals: Signals;
   rateLimit: DefineRateLimit;
   refuseBlockedWords: RefuseBlockedWords;
@@ -33,6 +39,8 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
     throw failure;
   }
 
+  const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL, log) : undefined;
+  const metrics = createMetrics(pool, redis);
   const jobs = createJobs(pool, log);
   return {
     settings,
@@ -40,11 +48,15 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
     log,
     db,
     jobs,
-    signals: createSignals(),
-    rateLimit: createRateLimits(clock),
     refuseBlockedWords,
+    redis,
+    metrics,
+    signals: createSignals(redis, log),
+    rateLimit: createRateLimits(clock, redis),
     async close() {
       await jobs.stop();
+      await metrics.close();
+      redis?.disconnect();
       await db.destroy();
     },
   };

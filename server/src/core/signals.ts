@@ -1,13 +1,18 @@
 // Hints between parts of the server. A signal may be lost, so it never carries the only copy.
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import type { Geohash, Vote } from '@hereabouts/common';
+import type { Geohash, OwnVote } from '@hereabouts/common';
+import type { Redis } from 'ioredis';
+import type { Log } from './logging';
+import { withoutRedis } from './redis';
 
 interface SignalPayloads {
   'room:changed': { geohash: Geohash };
+  'presence:changed': { geohash: Geohash };
   /** A session ended, or the account's profile or standing changed: check its sockets again. */
   'account:changed': { userId: string };
   'blocks:changed': { userId: string };
-  'vote:cast': { userId: string; socketId: string; vote: Vote & { geohash: Geohash } };
+  'vote:cast': { userId: string; socketId: string; vote: OwnVote };
 }
 type SignalName = keyof SignalPayloads;
 
@@ -16,10 +21,31 @@ export interface Signals {
   on<Name extends SignalName>(name: Name, handle: (payload: SignalPayloads[Name]) => void): void;
 }
 
-export function createSignals(): Signals {
+const CHANNEL = 'hereabouts:signals';
+
+/** A signal reaches this process at once, and the others through Redis while that is up. */
+export function createSignals(redis: Redis | undefined, log: Log): Signals {
   const local = new EventEmitter();
+  const self = randomUUID();
+
+  if (redis) {
+    const subscribe = () => void redis.subscribe(CHANNEL).catch(withoutRedis);
+    subscribe();
+    redis.on('ready', subscribe).on('message', (_channel: string, text: string) => {
+      try {
+        const [sender, name, payload] = JSON.parse(text) as [string, SignalName, unknown];
+        if (sender !== self) local.emit(name, payload);
+      } catch (failure) {
+        log.warn({ failure }, 'A signal could not be read');
+      }
+    });
+  }
+
   return {
-    send: (name, payload) => void local.emit(name, payload),
+    send(name, payload) {
+      local.emit(name, payload);
+      redis?.publish(CHANNEL, JSON.stringify([self, name, payload])).catch(withoutRedis);
+    },
     on: (name, handle) => void local.on(name, handle),
   };
 }

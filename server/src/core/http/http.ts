@@ -1,7 +1,7 @@
 // The HTTP server that features add their routes to.
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import { parseOrRefuse, Refusal } from '@hereabouts/common';
+import { parseOrRefuse, Refusal, SECOND } from '@hereabouts/common';
 import fastify, { type FastifyReply } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z, type ZodType } from 'zod';
@@ -13,7 +13,7 @@ const noFields = z.strictObject({});
 
 export type Http = Awaited<ReturnType<typeof createHttp>>['http'];
 
-export async function createHttp({ settings, log }: Core, corsOrigins: string[]) {
+export async function createHttp({ settings, log, metrics }: Core, corsOrigins: string[]) {
   const http = fastify({
     bodyLimit: BODY_BYTES,
     trustProxy: settings.TRUST_PROXY ?? false,
@@ -51,15 +51,9 @@ export async function createHttp({ settings, log }: Core, corsOrigins: string[])
   http.addHook('onResponse', (request, reply, done) => {
     // The route's template: the address itself would hold an area.
     const route = request.routeOptions.url;
-    log.info(
-      {
-        method: request.method,
-        route,
-        status: reply.statusCode,
-        ms: Math.round(reply.elapsedTime),
-      },
-      'Request',
-    );
+    const labels = { method: request.method, route, status: reply.statusCode };
+    log.info({ ...labels, ms: Math.round(reply.elapsedTime) }, 'Request');
+    metrics.requests.observe(labels, reply.elapsedTime / SECOND);
     done();
   });
 

@@ -15,7 +15,15 @@ const SWEEP_INTERVAL = 30 * SECOND;
 export function guardSockets(core: Core, io: LiveServer): () => void {
   const { clock, log, signals } = core;
 
+  const greeted = new WeakSet();
   io.use((socket, next) => {
+    // socket.io would open a socket for each handshake that is repeated on one link.
+    if (greeted.has(socket.conn)) {
+      socket.conn.close(true);
+      return next(new Error('invalid_request'));
+    }
+    greeted.add(socket.conn);
+
     admit(core, socket).then(
       () => next(),
       (failure: unknown) => {

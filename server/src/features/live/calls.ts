@@ -1,11 +1,10 @@
 // Answers a socket's events one at a time, in the order sent, and refuses whatever is not one.
-import { Refusal, SECOND, type Ack, type ClientCalls } from '@hereabouts/common';
+import { Refusal, type Ack, type ClientCalls } from '@hereabouts/common';
 import type { Core } from '../../core/core';
 import { toRefusal } from '../../core/errors';
 import type { LiveSocket } from './sockets';
 
-// Far above what the app sends. Past the first number a call is refused; past the second, the link.
-const FLOOD = { windowMs: 10 * SECOND, refuseAfter: 500, closeAfter: 2000 };
+const MAX_WAITING_CALLS = 200;
 
 export type Handlers = {
   [Event in keyof ClientCalls]: (
@@ -14,7 +13,7 @@ export type Handlers = {
   ) => ClientCalls[Event]['result'] | Promise<ClientCalls[Event]['result']>;
 };
 
-export function createCalls({ clock, log }: Core, handlers: Handlers) {
+export function createCalls({ clock, log, metrics }: Core, handlers: Handlers) {
   const unanswered = new Set<Promise<void>>();
   let draining = false;
 
@@ -25,34 +24,33 @@ export function createCalls({ clock, log }: Core, handlers: Handlers) {
     error: toRefusal(failure, log).toWire(),
   });
 
-  async function answer(socket: LiveSocket, event: unknown, inputs: unknown[]): Promise<Ack> {
-    try {
-      if (!isEvent(event) || inputs.length > 1) throw new Refusal('invalid_request');
-      return { ok: true, ...(await handlers[event](socket, inputs[0])) };
-    } catch (failure) {
-      return refused(failure);
-    }
+  async function answer(socket: LiveSocket, event: keyof Handlers, input: unknown): Promise<Ack> {
+    const stopTimer = metrics.calls.startTimer({ event });
+    const ack = await Promise.resolve()
+      .then(() => handlers[event](socket, input))
+      .then((result): Ack => ({ ok: true, ...result }), refused);
+    stopTimer({ outcome: ack.ok ? 'ok' : ack.error.code });
+    return ack;
   }
 
   return {
     listenTo(socket: LiveSocket): void {
       let lastTurn = Promise.resolve();
-      let windowStart = 0;
-      let calls = 0;
+      let waiting = 0;
 
       socket.onAny((event: unknown, ...inputs: unknown[]) => {
         const acknowledge = takeAcknowledgement(inputs);
-        const now = clock.now().getTime();
-        socket.data.lastCallAt = now;
-        if (now - windowStart >= FLOOD.windowMs) [windowStart, calls] = [now, 0];
+        const refuse = (code: Refusal['code']) => acknowledge?.(refused(new Refusal(code)));
+        socket.data.lastCallAt = clock.now().getTime();
+        if (!isEvent(event) || inputs.length > 1) return refuse('invalid_request');
+        if (waiting >= MAX_WAITING_CALLS) return refuse('rate_limited');
+        if (draining) return refuse('unavailable');
 
-        if (++calls > FLOOD.closeAfter) return void socket.conn.close(true);
-        if (calls > FLOOD.refuseAfter) return acknowledge?.(refused(new Refusal('rate_limited')));
-        if (draining) return acknowledge?.(refused(new Refusal('unavailable')));
-
+        waiting++;
         const turn = lastTurn.then(async () => {
-          const ack = await answer(socket, event, inputs);
+          const ack = await answer(socket, event, inputs[0]);
           acknowledge?.(ack);
+          waiting--;
           unanswered.delete(turn);
         });
         unanswered.add(turn);

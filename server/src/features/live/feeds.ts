@@ -22,8 +22,16 @@ interface Feed {
 
 export type Feeds = ReturnType<typeof createFeeds>;
 
-export function createFeeds({ db, clock, log, signals }: Core, io: LiveServer) {
+export function createFeeds({ db, clock, log, metrics, signals }: Core, io: LiveServer) {
   const feeds = new Map<Geohash, Feed>();
+
+  // A client's cursor moves with `message:new`, so that goes last: a cut link leaves no hole.
+  function broadcast(geohash: Geohash, messages: Message[], cursor: number): void {
+    const changed = messages.filter(({ seq }) => seq <= cursor);
+    const posted = messages.filter(({ seq }) => seq > cursor).sort((a, b) => a.seq - b.seq);
+    if (changed.length > 0) io.to(geohash).emit('message:update', ...changed);
+    if (posted.length > 0) io.to(geohash).emit('message:new', ...posted);
+  }
 
   async function deliver(geohash: Geohash, feed: Feed): Promise<void> {
     if (feed.followers === 0) return;
@@ -38,10 +46,11 @@ export function createFeeds({ db, clock, log, signals }: Core, io: LiveServer) {
     if (feeds.get(geohash) !== feed) return;
 
     const started = performance.now();
-    for (const { event, messages } of toEvents(rows.map(toMessage), feed.cursor)) {
-      io.to(geohash).emit(event, ...messages);
-    }
+    broadcast(geohash, rows.map(toMessage), feed.cursor);
+    // A socket's second frame is written a tick after its first.
+    await new Promise((resolve) => process.nextTick(resolve));
     const took = performance.now() - started;
+    metrics.deliveries.inc(rows.length * feed.followers);
 
     feed.cursor = rows.at(-1)?.revision ?? feed.cursor;
     if (rows.length === MAX_READ) feed.wake();
@@ -70,6 +79,7 @@ export function createFeeds({ db, clock, log, signals }: Core, io: LiveServer) {
       if (feed && revision > feed.cursor) feed.wake();
     }
   });
+  metrics.sample('rooms', 'Rooms with a socket in them', () => feeds.size);
   signals.on('room:changed', ({ geohash }) => feeds.get(geohash)?.wake());
 
   return {
@@ -87,16 +97,4 @@ export function createFeeds({ db, clock, log, signals }: Core, io: LiveServer) {
       };
     },
   };
-}
-
-/** Events keep the order of revisions, so a link cut between two leaves no hole behind a cursor. */
-function toEvents(messages: Message[], cursor: number) {
-  const events: { event: 'message:new' | 'message:update'; messages: Message[] }[] = [];
-  for (const message of messages) {
-    const event = message.seq > cursor ? 'message:new' : 'message:update';
-    const last = events.at(-1);
-    if (last?.event === event) last.messages.push(message);
-    else events.push({ event, messages: [message] });
-  }
-  return events;
 }

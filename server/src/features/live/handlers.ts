@@ -34,7 +34,7 @@ export function createHandlers({ signals }: Core, parts: Parts): Handlers {
       await messaging.countOpening(userId);
       for (const hook of joinHooks) await hook(userId, geohash);
       await visitRoom(socket, geohash, parts);
-      return { count: presence.count(geohash) };
+      return { count: await presence.count(geohash) };
     },
 
     leave(socket, input) {
@@ -45,7 +45,7 @@ export function createHandlers({ signals }: Core, parts: Parts): Handlers {
 
     away({ data }, input) {
       parseOrRefuse(nothing, input);
-      data.visit?.seat.lapse(data.lastCallAt);
+      data.seat?.lapse(data.lastCallAt);
       return {};
     },
 
@@ -56,7 +56,8 @@ export function createHandlers({ signals }: Core, parts: Parts): Handlers {
     async vote({ id: socketId, data: { userId } }, input) {
       const vote = parseOrRefuse(voteSchema, input);
       const message = await messaging.vote(userId, vote);
-      signals.send('vote:cast', { userId, socketId, vote: { ...vote, geohash: message.geohash } });
+      const { geohash, revision } = message;
+      signals.send('vote:cast', { userId, socketId, vote: { ...vote, geohash, revision } });
       return { message };
     },
   };

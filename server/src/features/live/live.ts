@@ -9,6 +9,7 @@ import { guardSockets } from './admission';
 import { createCalls } from './calls';
 import { createFeeds } from './feeds';
 import { createHandlers, type JoinHook } from './handlers';
+import { guardLinks } from './links';
 import { socketsOf, type LiveServer } from './sockets';
 import { interruptVisit } from './visits';
 
@@ -32,6 +33,8 @@ export function startLive(http: Http, core: Core, messaging: Messaging) {
   );
   const joinHooks: JoinHook[] = [];
   const calls = createCalls(core, createHandlers(core, { messaging, feeds, presence, joinHooks }));
+  guardLinks(core, io);
+  core.metrics.sample('sockets', 'Signed-in sockets', () => io.sockets.sockets.size);
   const stopGuard = guardSockets(core, io);
 
   io.on('connection', (socket) => {
@@ -55,6 +58,7 @@ export function startLive(http: Http, core: Core, messaging: Messaging) {
   http.addHook('preClose', async () => {
     stopGuard();
     feeds.stop();
+    presence.stop();
     await calls.drain();
     io.engine.close();
   });

@@ -1,13 +1,14 @@
 // The socket.io server's types, and the names of its broadcast groups.
-import type { Geohash, ServerEvents } from '@hereabouts/common';
+import type { ServerEvents } from '@hereabouts/common';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
-import type { Seat } from '../presence/presence';
+import type { Seat } from '../presence/seats';
 
 interface SocketData {
   userId: string;
   sessionId: string;
   lastCallAt: number;
-  visit?: { geohash: Geohash; seat: Seat; unfollow: () => void };
+  seat?: Seat;
+  stopHearing?: () => void;
 }
 
 // What arrives is unchecked, so it has no type until `calls.ts` has parsed it.

@@ -13,27 +13,25 @@ export async function visitRoom(
   if (!socket.connected) return unfollow();
 
   // The new seat comes first, so that joining the same room again never lowers its count.
-  const last = socket.data.visit;
+  const seat = presence.enter(geohash, socket.data.userId);
+  leaveRoom(socket);
   void socket.join(geohash);
-  socket.data.visit = { geohash, unfollow, seat: presence.enter(geohash, socket.data.userId) };
-  last?.seat.leave();
-  last?.unfollow();
-  if (last && last.geohash !== geohash) void socket.leave(last.geohash);
+  socket.data.seat = seat;
+  socket.data.stopHearing = () => {
+    socket.data.stopHearing = undefined;
+    void socket.leave(geohash);
+    unfollow();
+  };
 }
 
-export function leaveRoom(socket: LiveSocket): void {
-  const { visit } = socket.data;
-  if (!visit) return;
-  socket.data.visit = undefined;
-  void socket.leave(visit.geohash);
-  visit.seat.leave();
-  visit.unfollow();
+export function leaveRoom({ data }: LiveSocket): void {
+  data.stopHearing?.();
+  data.seat?.leave();
+  data.seat = undefined;
 }
 
 /** The link is gone, but its member may be straight back. */
-export function interruptVisit(socket: LiveSocket, lastContact: number): void {
-  const { visit } = socket.data;
-  socket.data.visit = undefined;
-  visit?.seat.lapse(lastContact);
-  visit?.unfollow();
+export function interruptVisit({ data }: LiveSocket, lastContact: number): void {
+  data.stopHearing?.();
+  data.seat?.lapse(lastContact);
 }

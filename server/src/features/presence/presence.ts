@@ -1,81 +1,98 @@
-// Who is online in each room. It lives in memory only, and no list of it is ever sent out.
+// How many are online in each room. It lives in memory and Redis, and only the number is sent out.
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND, type Geohash } from '@hereabouts/common';
 import { coalesce } from '../../core/coalesce';
 import type { Core } from '../../core/core';
+import { createRosters } from './rosters';
+import { createSeats, type Seat, type Seats } from './seats';
 
-const GRACE = 30 * SECOND;
 /** A crowd that arrives within this time costs one announcement. */
-const ANNOUNCEMENT_GAP_MS = 250;
-
-/** One device's place in a room. */
-export interface Seat {
-  /** No longer looking, and no longer online once the grace after the last contact is over. */
-  lapse(lastContact: number): void;
-  leave(): void;
-}
-
-interface Device {
-  /** Set while the device's grace runs. */
-  cancelLapse?: () => void;
-}
+const ANNOUNCEMENT_GAP_MS = 300;
+const RENEWAL_INTERVAL = 5 * SECOND;
 
 interface Room {
-  members: Map<string, Set<Device>>;
-  announce: () => void;
+  seats: Seats;
+  /** The members that other processes have here, as last read. */
+  elsewhere?: string[];
+  unpublished: boolean;
+  announcedCount?: number;
+  settle: () => void;
 }
 
 export type Presence = ReturnType<typeof createPresence>;
 
-export function createPresence(
-  { clock, log }: Core,
-  onCount: (geohash: Geohash, count: number) => void,
-) {
+export function createPresence(core: Core, announce: (geohash: Geohash, count: number) => void) {
+  const { clock, log, redis, signals } = core;
   const rooms = new Map<Geohash, Room>();
-  const count = (geohash: Geohash) => rooms.get(geohash)?.members.size ?? 0;
+  const rosters = redis && createRosters(core, redis);
+
+  async function onlineElsewhere(geohash: Geohash): Promise<string[]> {
+    const others = await rosters?.others(geohash);
+    return [...new Set(others?.flatMap(({ online }) => online))];
+  }
+
+  async function settle(geohash: Geohash, room: Room): Promise<void> {
+    if (room.unpublished) {
+      room.unpublished = false;
+      await rosters?.publish(geohash, room.seats.roster());
+    }
+    room.elsewhere = await onlineElsewhere(geohash);
+    const count = countOf(room);
+    if (count !== room.announcedCount) announce(geohash, count);
+    room.announcedCount = count;
+
+    await pause(ANNOUNCEMENT_GAP_MS);
+    if (isDeserted(room) && rooms.get(geohash) === room) rooms.delete(geohash);
+  }
 
   function open(geohash: Geohash): Room {
-    const announce = coalesce(log, async () => {
-      onCount(geohash, count(geohash));
-      await pause(ANNOUNCEMENT_GAP_MS);
-    });
-    const room = { members: new Map(), announce };
+    const room: Room = {
+      seats: createSeats(clock, () => republish(room)),
+      unpublished: false,
+      settle: coalesce(log, () => settle(geohash, room)),
+    };
     rooms.set(geohash, room);
     return room;
   }
 
+  const renew = () => rosters && rooms.forEach(republish);
+  redis?.on('ready', renew);
+  signals.on('presence:changed', ({ geohash }) => rooms.get(geohash)?.settle());
+
   return {
-    count,
+    stop: clock.every(RENEWAL_INTERVAL, renew),
 
     enter(geohash: Geohash, userId: string): Seat {
-      const { members, announce } = rooms.get(geohash) ?? open(geohash);
-      const devices = members.get(userId) ?? new Set();
-      const device: Device = {};
-      // A device that comes back takes its old seat, so that leaving afterwards drops at once.
-      for (const other of devices) if (other.cancelLapse) devices.delete(other);
-      members.set(userId, devices.add(device));
-      announce();
-
-      function leave() {
-        device.cancelLapse?.();
-        if (!devices.delete(device) || devices.size > 0) return;
-        members.delete(userId);
-        if (members.size === 0) rooms.delete(geohash);
-        announce();
-      }
-      return {
-        leave,
-        lapse(lastContact) {
-          device.cancelLapse ??= clock.after(lastContact + GRACE - clock.now().getTime(), leave);
-        },
-      };
+      const room = rooms.get(geohash) ?? open(geohash);
+      // The newcomer is told the count even if it stays the same.
+      room.announcedCount = undefined;
+      return room.seats.take(userId);
     },
 
-    /** The members who have the room on screen right now. */
-    lookingAt(geohash: Geohash): Promise<Set<string>> {
-      const members = [...(rooms.get(geohash)?.members ?? [])];
-      const looking = members.filter(([, devices]) => [...devices].some((one) => !one.cancelLapse));
-      return Promise.resolve(new Set(looking.map(([userId]) => userId)));
+    async count(geohash: Geohash): Promise<number> {
+      const room = rooms.get(geohash);
+      const elsewhere = room?.elsewhere ?? (await onlineElsewhere(geohash));
+      return room ? countOf({ ...room, elsewhere }) : elsewhere.length;
+    },
+
+    /** The members who have the room on screen right now, in any process. */
+    lookingAt: async (geohash: Geohash): Promise<Set<string>> => {
+      const others = (await rosters?.others(geohash)) ?? [];
+      const here = rooms.get(geohash)?.seats.roster().looking ?? [];
+      return new Set([...here, ...others.flatMap(({ looking }) => looking)]);
     },
   };
+}
+
+function republish(room: Room): void {
+  room.unpublished = true;
+  room.settle();
+}
+
+function countOf({ seats, elsewhere = [] }: Room): number {
+  return seats.size() + elsewhere.filter((userId) => !seats.has(userId)).length;
+}
+
+function isDeserted({ seats, unpublished }: Room): boolean {
+  return seats.size() === 0 && !unpublished;
 }

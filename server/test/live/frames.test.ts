@@ -1,0 +1,163 @@
+import { once } from 'node:events';
+import fc from 'fast-check';
+import { afterEach, expect, onTestFinished, test } from 'vitest';
+import { WebSocket } from 'ws';
+import { serverForFile } from '../support/server';
+import { area, connect, freshRoom, joinRoom, postAs } from '../support/sockets';
+
+const server = await serverForFile();
+
+/** A signed-in link with no client library in the way. */
+async function rawLink({ token }, greetings = 1) {
+  const link = new WebSocket(`${server.url}/socket.io/?EIO=4&transport=websocket`);
+  onTestFinished(() => link.terminate());
+  const closed = new Promise((resolve) => link.on('error', () => undefined).on('close', resolve));
+  await once(link, 'message');
+  for (let sent = 0; sent < greetings; sent++) link.send(`40${JSON.stringify({ token })}`);
+  await Promise.race([once(link, 'message'), closed]);
+  return { link, closed };
+}
+
+async function dropped(reason: string) {
+  const { values } = await server.core.metrics.droppedLinks.get();
+  return values.find(({ labels }) => labels.reason === reason)?.value ?? 0;
+}
+
+afterEach(async () => {
+  expect((await server.stranger.get('/health')).status).toBe(200);
+  expect(server.logLines.filter((line) => line.includes('failure'))).toEqual([]);
+});
+
+test('any event with any input is answered, and never as the server’s own fault', async () => {
+  const room = freshRoom();
+  const { id } = await postAs(await server.member(), room);
+  const device = await joinRoom(await server.member(), room);
+  const valid = {
+    join: area(room),
+    leave: {},
+    away: {},
+    vote: { messageId: id, value: 1 },
+    'message:send': { ...area(room), clientId: 'a', text: 'Hi', imageAlt: '', replyToId: id },
+  };
+  const anything = fc.oneof(
+    fc.jsonValue(),
+    fc.string({ unit: 'binary' }),
+    fc.uuid(),
+    fc.uint8Array(),
+    fc.constantFrom(undefined, '\0', '\ud800', '/images/x', 1e308),
+  );
+  const nearlyValid = fc
+    .constantFrom(...Object.entries(valid))
+    .chain(([event, input]) =>
+      fc
+        .tuple(fc.constantFrom('imageUrl', '__proto__', ...Object.keys(input)), anything)
+        .map(([field, value]) => [event, { ...input, [field]: value }]),
+    );
+  const names = fc.constantFrom(...Object.keys(valid), 'error', 'constructor', '__proto__', '', 7);
+  const wild = fc
+    .tuple(names, fc.array(anything, { maxLength: 3 }))
+    .map(([event, inputs]) => [event, ...inputs]);
+
+  const outcomes = new Set();
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(nearlyValid, wild), async (call) => {
+      server.clock.advance(6000);
+      const ack = await device.call(...call);
+      outcomes.add(ack.error?.code ?? 'ok');
+      expect(ack.ok || !['internal', 'unavailable'].includes(ack.error.code)).toBe(true);
+    }),
+    { seed: 9, numRuns: 600 },
+  );
+  expect([...outcomes]).toEqual(expect.arrayContaining(['ok', 'invalid_request', 'invalid_area']));
+});
+
+test('after any frame, the link is either closed or still answers', async () => {
+  const ana = await server.member();
+  const start = fc.constantFrom(
+    '',
+    '0',
+    '2',
+    '3',
+    '4',
+    '40',
+    '42',
+    '421',
+    '43',
+    '44',
+    '451-',
+    '42/x,',
+  );
+  const text = fc.tuple(start, fc.oneof(fc.string(), fc.json())).map((parts) => parts.join(''));
+
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(text, text, fc.uint8Array()), async (frame) => {
+      const { link, closed } = await rawLink(ana);
+      const answered = new Promise((resolve) =>
+        link.on('message', (reply) => String(reply).startsWith('4399') && resolve(String(reply))),
+      );
+      link.send(frame);
+      link.send('4299["leave"]');
+      const outcome = await Promise.race([answered, closed.then(() => 'closed')]);
+      expect(['4399[{"ok":true}]', 'closed']).toContain(outcome);
+    }),
+    { seed: 9, numRuns: 100 },
+  );
+});
+
+test('the longest message fits a frame however it is escaped; an oversized frame closes the link', async () => {
+  const { link, closed } = await rawLink(await server.member());
+  const call = ['message:send', { ...area(freshRoom()), clientId: 'a', text: '@'.repeat(1000) }];
+
+  link.send(`421${JSON.stringify(call).replaceAll('@', '\\ud83e\\udd8a')}`);
+  expect(String((await once(link, 'message'))[0])).toContain('"ok":true');
+  link.send(`422["leave","${'a'.repeat(200_000)}"]`);
+  expect(await closed).toBe(1009);
+});
+
+test('a repeated handshake closes the link', async () => {
+  const { link } = await rawLink(await server.member(), 3);
+  await expect.poll(() => link.readyState).toBe(WebSocket.CLOSED);
+});
+
+test('calls that pile up are refused, and a flood is cut off', async () => {
+  const room = freshRoom();
+  const ana = await server.member();
+  const device = await connect(ana);
+  await device.post(room);
+
+  await server.db.transaction().execute(async (stall) => {
+    await stall.selectFrom('rooms').selectAll().where('geohash', '=', room).forUpdate().execute();
+    device.socket.emit('message:send', { ...area(room), clientId: 'a', text: 'Hi' });
+    for (let sent = 1; sent < 200; sent++) device.socket.emit('away');
+    expect((await device.call('away')).error.code).toBe('rate_limited');
+  });
+
+  const { link, closed } = await rawLink(ana);
+  for (let sent = 0; sent < 2100; sent++) link.send('42["away"]');
+  await closed;
+  expect(await dropped('flooding')).toBe(1);
+});
+
+test('a client that stops reading is dropped, and its neighbour misses nothing', async () => {
+  const geohash = freshRoom();
+  const ana = await server.member();
+  const neighbour = await joinRoom(ana, geohash);
+  const { link } = await rawLink(ana);
+  link.send(`421${JSON.stringify(['join', area(geohash)])}`);
+  await once(link, 'message');
+  link.pause();
+
+  let seq = 0;
+  while ((await dropped('not_reading')) === 0) {
+    expect(seq).toBeLessThan(10_000);
+    const post = { geohash, text: '🦊'.repeat(1000), createdAt: server.clock.now() };
+    const posts = Array.from({ length: 150 }, () => ({ ...post, seq: ++seq, revision: seq }));
+    await server.db.insertInto('messages').values(posts).execute();
+    server.core.signals.send('room:changed', { geohash });
+    await expect.poll(() => neighbour.heard('message:new').length).toBe(seq);
+  }
+
+  link.resume();
+  await expect.poll(() => link.readyState).toBe(WebSocket.CLOSED);
+  expect(neighbour.socket.connected).toBe(true);
+});
