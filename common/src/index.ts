@@ -1,3 +1,4 @@
+export * from './area-links';
 export * from './durations';
 export * from './errors';
 export type * from './events';

@@ -26,11 +26,16 @@ import { userRoutes } from './features/users/routes';
 import { startLive } from './features/live/live';
 import { createMessaging } from './features/messages/messaging';
 import { messageRoutes } from './features/messages/routes';
+import { activityRoute } from './features/activity/routes';
+import { areaLinkPage } from './features/pages/area-link-page';
+import { weatherRoute } from './features/weather/routes';
+import type { WeatherSource } from './features/weather/snapshots';
 
 export interface ServerAdapters {
   clock: Clock;
   log: Log;
   mailer: Mailer;
+  weather?: WeatherSource;
   /** The exact addresses that sign-in may return to. */
   redirectUris: string[];
   corsOrigins: string[];
@@ -51,6 +56,7 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
     signInPages(pages, core, adapters);
     deletionPages(pages, core, adapters.mailer);
     legalPages(pages, core);
+    areaLinkPage(pages);
   });
   await sessionRoutes(http, core);
   sweepSignIns(core);
@@ -64,6 +70,8 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
   const messaging = createMessaging(core);
   const live = startLive(http, core, messaging);
   messageRoutes(http, core, messaging);
+  activityRoute(http, core);
+  weatherRoute(http, core, adapters.weather);
 
   return {
     core,

@@ -6,6 +6,7 @@ import { createLog } from './core/logging';
 import { createSmtpMailer } from './core/mail';
 import { readSettings, StartupError } from './core/settings';
 import { closeOnSignal } from './core/shutdown';
+import { createJsonWeather } from './features/weather/json-source';
 
 try {
   const settings = readSettings(process.env);
@@ -14,6 +15,9 @@ try {
     clock: systemClock,
     log,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    weather: settings.WEATHER_URL
+      ? createJsonWeather(settings.WEATHER_URL, settings.WEATHER_FIELDS)
+      : undefined,
     redirectUris: [APP_REDIRECT_URI],
     corsOrigins: [],
   });

@@ -6,6 +6,21 @@ const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address like ${example}` });
 const webUrl = url(/^https?$/, 'https://example.org');
 
+const weatherUrl = webUrl
+  .refine(
+    (address) => address.includes('{lat}') && address.includes('{lon}'),
+    'must hold {lat} and {lon}',
+  )
+  // fetch refuses these.
+  .refine((address) => !/^\w+:\/\/[^/?]*@/.test(address), 'cannot hold a user name or password');
+const weatherFields = z
+  .string()
+  .transform((list) => list.split(',').map((path) => path.trim()))
+  .refine(
+    (paths) => paths.length === 3 && paths.every((path) => path.split('.').every(Boolean)),
+    'must be three dotted paths, for °C, humidity in % and wind in m/s, like now.temp,now.humidity,wind.speed',
+  );
+
 /** What every entry point gives the server. */
 const serverSettings = z.object({
   DATABASE_URL: z
@@ -30,8 +45,8 @@ const releaseSettings = serverSettings
     MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
     MEDIA_DIR: z.string().optional(),
     S3_URL: webUrl.optional(),
-    WEATHER_URL: webUrl.optional(),
-    WEATHER_FIELDS: z.string().default('tempC,humidity,windMs'),
+    WEATHER_URL: weatherUrl.optional(),
+    WEATHER_FIELDS: weatherFields.prefault('tempC,humidity,windMs'),
     PUSH_RELAY_URL: webUrl.optional(),
   })
   .refine(({ MEDIA_DIR, S3_URL }) => (MEDIA_DIR === undefined) !== (S3_URL === undefined), {

@@ -29,3 +29,27 @@ test('a bad setting is named without its value', () => {
     /^SECRET: must have 32 characters or more$/,
   );
 });
+
+test('the weather settings are an address to fill in and three paths', () => {
+  const WEATHER_URL = 'https://weather.example.org/{lat},{lon}?key=k';
+  expect(readSettings({ ...complete, WEATHER_URL })).toMatchObject({
+    WEATHER_URL,
+    WEATHER_FIELDS: ['tempC', 'humidity', 'windMs'],
+  });
+  expect(readSettings({ ...complete, WEATHER_FIELDS: 'a.0.t, h , w' }).WEATHER_FIELDS).toEqual([
+    'a.0.t',
+    'h',
+    'w',
+  ]);
+});
+
+test.each([
+  ['WEATHER_URL', 'https://weather.example.org/?lat={lat}'],
+  ['WEATHER_URL', 'ftp://weather.example.org/{lat},{lon}'],
+  ['WEATHER_URL', 'https://me:secret@weather.example.org/{lat},{lon}'],
+  ['WEATHER_FIELDS', 'temp,humidity'],
+  ['WEATHER_FIELDS', 'temp,,wind'],
+  ['WEATHER_FIELDS', 'now..temp,humidity,wind'],
+])('%s=%s is refused', (name, value) => {
+  expect(() => readSettings({ ...complete, [name]: value })).toThrow(name);
+});

@@ -3,6 +3,7 @@ import type { Migration, RawBuilder } from 'kysely';
 import { accounts } from './001-accounts';
 import { messages } from './003-messages';
 import { safety } from './004-safety';
+import { activity } from './006-activity';
 
 const step = (statements: RawBuilder<unknown>): Migration => ({
   async up(db) {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '001-accounts': step(accounts),
   '003-messages': step(messages),
   '004-safety': step(safety),
+  '006-activity': step(activity),
 };

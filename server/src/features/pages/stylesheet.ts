@@ -71,11 +71,13 @@ input, button { font: inherit; }
 .choice { display: flex; gap: 12px; align-items: center; min-height: 44px; }
 .choice input { flex: none; width: 24px; height: 24px; accent-color: var(--action); }
 
-button {
+button, .button {
   min-height: 50px; padding: 8px 16px; border: 0; border-radius: 12px;
   background: var(--action); color: #fff; font-weight: 600; cursor: pointer;
 }
 button.deletion { background: var(--danger-action); }
+.button { display: grid; place-items: center; text-decoration: none; }
+.hint { font-size: 0.875rem; text-align: center; }
 button:active, a:active { opacity: 0.7; }
 .links { display: flex; flex-wrap: wrap; column-gap: 24px; justify-content: center; }
 .links > * {

@@ -1,0 +1,46 @@
+// The operator's weather source: any address that answers with JSON.
+import { SECOND } from '@hereabouts/common';
+import { z } from 'zod';
+import type { WeatherSource } from './snapshots';
+
+const TIMEOUT = 3 * SECOND;
+
+// Some sources quote their numbers. The bounds catch kelvins and "no data" marks such as -999.
+const measure = (min: number, max: number) =>
+  z
+    .union([z.number(), z.string().trim().min(1).transform(Number)])
+    .pipe(z.number().min(min).max(max));
+const readings = z.tuple([measure(-95, 65), measure(0, 100), measure(0, 120)]);
+
+/** `fields` are the dotted paths of the temperature, the humidity and the wind, in that order. */
+export function createJsonWeather(
+  template: string,
+  fields: readonly string[],
+  timeoutMs = TIMEOUT,
+): WeatherSource {
+  return async ({ lat, lon }) => {
+    const address = template.replaceAll('{lat}', String(lat)).replaceAll('{lon}', String(lon));
+    const response = await fetch(address, {
+      headers: { accept: 'application/json', 'user-agent': 'Hereabouts' },
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    if (!response.ok) {
+      await response.body?.cancel();
+      // The log keeps an error's code and drops its message.
+      throw Object.assign(new Error('Refused'), { code: `HTTP_${response.status}` });
+    }
+
+    const body: unknown = await response.json();
+    const [tempC, humidity, windMs] = readings.parse(fields.map((path) => valueAt(body, path)));
+    return { tempC, humidity: Math.round(humidity), windMs };
+  };
+}
+
+function valueAt(body: unknown, path: string): unknown {
+  return path
+    .split('.')
+    .reduce(
+      (value, key): unknown => (value instanceof Object ? Reflect.get(value, key) : null),
+      body,
+    );
+}
