@@ -3,7 +3,6 @@ import swagger from '@fastify/swagger';
 import { ERROR_CODES } from '@hereabouts/common';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import manifest from '../../../package.json' with { type: 'json' };
 import type { Core } from '../core';
 import type { Access } from './access';
 import type { Http } from './http';
@@ -24,7 +23,7 @@ export async function describeApi(http: Http, { settings }: Core): Promise<void>
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Hereabouts', version: manifest.version },
+      info: { title: 'Hereabouts', version: '1' },
       servers: [{ url: settings.PUBLIC_URL }],
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },

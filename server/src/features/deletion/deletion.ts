@@ -16,6 +16,16 @@ export async function deleteAccount(
   { userId, deleteMessages }: Deletion,
 ): Promise<void> {
   await db.transaction().execute(async (transaction) => {
+    const authSubject = transaction
+      .selectFrom('users')
+      .select('authSubject')
+      .where('id', '=', userId);
+    for (const unfinishedSignIns of ['emailCodes', 'grants'] as const) {
+      await transaction
+        .deleteFrom(unfinishedSignIns)
+        .where('authSubject', '=', authSubject)
+        .execute();
+    }
     await transaction
       .updateTable('users')
       .set({ authSubject: null, username: null, bio: '', photoUrl: null, moderator: false })

@@ -46,8 +46,12 @@ export function layout({ language, title, intro, content }: Page): SafeHtml {
           ${content}
         </main>
         <footer class="links">
-          <a href="${PAGE_PATHS.terms}?ui_locales=${language}">${t('pages.terms')}</a>
-          <a href="${PAGE_PATHS.privacy}?ui_locales=${language}">${t('pages.privacy')}</a>
+          <a href="${PAGE_PATHS.terms}?ui_locales=${language}" target="_blank"
+            >${t('pages.terms')}</a
+          >
+          <a href="${PAGE_PATHS.privacy}?ui_locales=${language}" target="_blank"
+            >${t('pages.privacy')}</a
+          >
         </footer>
       </body>
     </html>`;

@@ -43,7 +43,7 @@ body {
 }
 main { display: grid; gap: 24px; width: 100%; max-width: 27rem; padding: 32px 24px; }
 main:has(article) { max-width: 44rem; }
-header { display: grid; gap: 8px; justify-items: center; text-align: center; }
+header { display: grid; gap: 8px; justify-items: center; text-align: center; text-wrap: balance; }
 header img { margin-bottom: 8px; }
 header strong { display: block; color: var(--text); font-weight: 600; }
 h1 { font-size: 1.375rem; line-height: 1.3; font-weight: 700; letter-spacing: -0.2px; }
