@@ -1,4 +1,6 @@
 // What the dev server is handed in place of the operator's services. Keys are adapter names.
+import { join } from 'node:path';
+import { folderStore } from '@hereabouts/server/features/images/folder-store';
 import { createInbox, type ReceivedMail } from './inbox';
 
 interface Options {
@@ -11,6 +13,7 @@ export type StandIns = ReturnType<typeof createStandIns>;
 
 export function createStandIns(options: Options) {
   return {
+    imageStore: folderStore(join(options.dataFolder, 'images')),
     mailer: createInbox(options.onMail),
   };
 }

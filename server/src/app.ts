@@ -16,6 +16,9 @@ import { sweepSignIns } from './features/auth/sweep';
 import { finishDeletions } from './features/deletion/deletion';
 import { deletionPages } from './features/deletion/deletion-pages';
 import { deletionRoute } from './features/deletion/routes';
+import { removeUnusedImages } from './features/images/removal';
+import { imageRoutes } from './features/images/routes';
+import type { ImageStore } from './features/images/store';
 import { legalPages } from './features/legal/legal-pages';
 import { expirePosts } from './features/own-data/expiry';
 import { ownDataRoutes } from './features/own-data/routes';
@@ -36,6 +39,7 @@ export interface ServerAdapters {
   log: Log;
   mailer: Mailer;
   weather?: WeatherSource;
+  imageStore: ImageStore;
   /** The exact addresses that sign-in may return to. */
   redirectUris: string[];
   corsOrigins: string[];
@@ -61,6 +65,8 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
   await sessionRoutes(http, core);
   sweepSignIns(core);
   userRoutes(http, core);
+  await imageRoutes(http, core, adapters.imageStore);
+  removeUnusedImages(core, adapters.imageStore);
   blockRoutes(http, core);
   moderationRoutes(http, core);
   ownDataRoutes(http, core);

@@ -5,6 +5,7 @@ import { systemClock } from './core/clock';
 import { createLog } from './core/logging';
 import { createSmtpMailer } from './core/mail';
 import { readSettings, StartupError } from './core/settings';
+import { openImageStore } from './features/images/open-store';
 import { closeOnSignal } from './core/shutdown';
 import { createJsonWeather } from './features/weather/json-source';
 
@@ -14,6 +15,7 @@ try {
   const server = await createServer(settings, {
     clock: systemClock,
     log,
+    imageStore: await openImageStore(settings, log),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     weather: settings.WEATHER_URL
       ? createJsonWeather(settings.WEATHER_URL, settings.WEATHER_FIELDS)

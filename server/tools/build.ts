@@ -13,6 +13,8 @@ await build({
   entryPoints: [
     // The server
     'src/main.ts',
+    // Started by the server as a thread
+    'src/features/images/heic-worker.js',
     // The operator's commands
     'src/cli.ts',
   ],

@@ -1,9 +1,11 @@
 // What the app is handed in a browser.
 import type { Adapters } from '@hereabouts/mobile/src/services/adapters';
 import { createLocator } from '@hereabouts/mobile/src/services/location';
+import { multipartUpload } from '@hereabouts/mobile/src/services/photos/upload';
 import { createSocketRealtime } from '@hereabouts/mobile/src/services/socketRealtime';
 import { showToast } from '@hereabouts/mobile/src/components/ui';
 import { RETURN_PATH, SERVER_PORT } from '../../ports';
+import { blobAt, tabPhotoFiles } from './photoFiles';
 import { tabStorage, tabTokenStore } from './tabStorage';
 
 // Each browser test has a server of its own, and leaves its address in the tab.
@@ -17,6 +19,8 @@ export const adapters: Adapters = {
   storage: tabStorage,
   locate: createLocator(),
   createRealtime: createSocketRealtime,
+  photoFiles: tabPhotoFiles,
+  uploadMedia: multipartUpload(blobAt),
   openSettings: () => showToast({ text: 'On a phone, this opens the system settings.' }),
   reportCrash: console.error,
 };

@@ -1,10 +1,14 @@
 // The real server on a scratch database and a free port.
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterAll } from 'vitest';
 import { createServer, type ServerAdapters } from '../../src/app';
 import { addJob } from '../../src/core/jobs';
 import { createLog } from '../../src/core/logging';
 import type { Mail } from '../../src/core/mail';
 import type { Settings } from '../../src/core/settings';
+import { folderStore } from '../../src/features/images/folder-store';
 import { createScratchDatabase } from '../../tools/local-postgres';
 import { createTestClock } from './clock';
 import { createMember, restClient } from './members';
@@ -27,6 +31,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer({ settings, adapters }: Overrides = {}) {
   const database = await createScratchDatabase();
   const clock = createTestClock();
+  const mediaFolder = await mkdtemp(join(tmpdir(), 'hereabouts-media-'));
   const logLines: string[] = [];
   const mails: Mail[] = [];
   const server = await createServer(
@@ -34,6 +39,7 @@ export async function startTestServer({ settings, adapters }: Overrides = {}) {
     {
       clock,
       log: createLog({ write: (line) => void logLines.push(line) }),
+      imageStore: folderStore(mediaFolder),
       mailer: { send: async (mail) => void mails.push(mail) },
       redirectUris: ['hereabouts://auth'],
       corsOrigins: [],
@@ -48,6 +54,7 @@ export async function startTestServer({ settings, adapters }: Overrides = {}) {
     url,
     clock,
     logLines,
+    mediaFolder,
     mails,
     db: core.db,
     stranger: restClient(url),
@@ -59,6 +66,7 @@ export async function startTestServer({ settings, adapters }: Overrides = {}) {
     },
     async close() {
       await server.close();
+      await rm(mediaFolder, { recursive: true, force: true });
       await database.drop();
     },
   };

@@ -86,6 +86,16 @@ export interface Tables {
     quote: Quote | null;
   };
 
+  images: {
+    url: string;
+    width: number;
+    height: number;
+    thumbhash: string;
+    uploaderId: string | null;
+    expiresAt: Date | null;
+    messageId: string | null;
+  };
+
   votes: { messageId: string; userId: string; value: 1 | -1; createdAt: Date };
 
   blocks: { blockerId: string; blockedId: string; createdAt: Date };

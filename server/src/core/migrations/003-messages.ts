@@ -103,10 +103,20 @@ const addPosts = sql`
         end if;
       end if;
 
+      post.id := gen_random_uuid();
+      -- The last check, because passing it uses the upload up.
+      if outcome = 'written' and post.image_url is not null then
+        select width, height, thumbhash
+        into post.image_width, post.image_height, post.image_thumbhash
+        from claim_image(post.image_url, post.author_id, post.id, at);
+        if not found then
+          outcome := 'image_unavailable';
+        end if;
+      end if;
+
       if outcome = 'written' then
         head := head + 1;
-        message_id := gen_random_uuid();
-        post.id := message_id;
+        message_id := post.id;
         post.seq := head;
         accepted := accepted || post;
       end if;

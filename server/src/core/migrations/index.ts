@@ -3,6 +3,7 @@ import type { Migration, RawBuilder } from 'kysely';
 import { accounts } from './001-accounts';
 import { messages } from './003-messages';
 import { safety } from './004-safety';
+import { images } from './005-images';
 import { activity } from './006-activity';
 
 const step = (statements: RawBuilder<unknown>): Migration => ({
@@ -15,5 +16,6 @@ export const migrations: Record<string, Migration> = {
   '001-accounts': step(accounts),
   '003-messages': step(messages),
   '004-safety': step(safety),
+  '005-images': step(images),
   '006-activity': step(activity),
 };

@@ -4,6 +4,7 @@ import { DatabaseError } from 'pg';
 import type { Core } from '../../core/core';
 import type { Database } from '../../core/database/connect';
 import type { Caller } from '../../core/http/access';
+import { claimProfilePhoto } from '../images/profile-photo';
 import { isReservedName } from './reserved-names';
 
 export async function readMe(db: Database, userId: string): Promise<Me> {
@@ -31,6 +32,7 @@ export async function changeMe(core: Core, caller: Caller, changes: MeChanges): 
   await core.db
     .transaction()
     .execute(async (tx) => {
+      if (photoUrl) await claimProfilePhoto(tx, userId, photoUrl, core.clock.now());
       await tx
         .updateTable('users')
         .set(changes)

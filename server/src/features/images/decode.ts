@@ -1,0 +1,56 @@
+// From a file that nobody vouches for to bare pixels, which can carry no metadata.
+import { LIMITS, pictureFormat, Refusal, shrunkTo, type Dimensions } from '@hereabouts/common';
+import sharp, { type Metadata } from 'sharp';
+import { heicToJpeg } from './heic';
+
+const TIMEOUT_SECONDS = 20;
+
+// No file is read twice, and the cache would keep uncovered pictures in memory.
+sharp.cache(false);
+
+/** Rows of 8-bit sRGB. */
+export interface Pixels extends Dimensions {
+  data: Buffer;
+}
+export const CHANNELS = 3;
+
+/** Upright, no larger than the limit, and on white where the file was transparent. */
+export async function decodePicture(bytes: Buffer): Promise<Pixels> {
+  // By the signature, so that no other format's parser ever sees the file.
+  const format = pictureFormat(bytes);
+  if (!format) throw new Refusal('image_unsupported');
+
+  try {
+    const header = await readHeader(bytes);
+    if (format !== 'heic') return await readPixels(bytes, header);
+    return await decodePicture(await heicToJpeg(bytes, header));
+  } catch (failure) {
+    throw failure instanceof Refusal ? failure : new Refusal('image_damaged');
+  }
+}
+
+// Some phones write JPEGs that draw warnings and yet decode whole.
+const open = (bytes: Buffer) => sharp(bytes, { failOn: 'error', limitInputPixels: false });
+
+async function readHeader(bytes: Buffer): Promise<Metadata> {
+  const header = await open(bytes).metadata();
+  if (header.width * header.height > LIMITS.imagePixels) throw new Refusal('image_too_many_pixels');
+  return header;
+}
+
+async function readPixels(bytes: Buffer, header: Metadata): Promise<Pixels> {
+  const size = shrunkTo(LIMITS.imageEdge, header.autoOrient);
+  const picture = open(bytes);
+  // Left to itself, sharp takes 16-bit colours to Display P3 and then calls them sRGB.
+  if (header.space === 'rgb16') picture.pipelineColourspace('srgb');
+
+  const data = await picture
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .resize({ ...size, fit: 'fill' })
+    .toColourspace('srgb')
+    .timeout({ seconds: TIMEOUT_SECONDS })
+    .raw()
+    .toBuffer();
+  return { data, ...size };
+}

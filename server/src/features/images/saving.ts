@@ -1,0 +1,35 @@
+// Stores an upload, which then waits a day for a message or a profile to claim it.
+import { randomBytes } from 'node:crypto';
+import { DAY, IMAGE_SIZES, type Cover, type UploadedImage } from '@hereabouts/common';
+import pLimit from 'p-limit';
+import type { Core } from '../../core/core';
+import { renderPicture } from './render';
+import { fileName, type ImageStore } from './store';
+
+const UNCLAIMED_LIFETIME = DAY;
+// For the whole process: it bounds the memory in use, and leaves half the thread pool to others.
+const inTurn = pLimit(2);
+
+export interface Upload {
+  file: Buffer;
+  covers: Cover[];
+}
+
+export async function saveImage(
+  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  store: ImageStore,
+  uploaderId: string,
+  { file, covers }: Upload,
+): Promise<UploadedImage> {
+  const { files, ...measures } = await inTurn(() => renderPicture(file, covers));
+  const url = `/images/${randomBytes(16).toString('hex')}`;
+  const expiresAt = new Date(clock.now().getTime() + UNCLAIMED_LIFETIME);
+
+  // The row comes first, so the sweep knows of every file, wherever a crash may fall.
+  await db
+    .insertInto('images')
+    .values({ url, uploaderId, expiresAt, ...measures })
+    .execute();
+  await Promise.all(IMAGE_SIZES.map((size) => store.put(fileName(url, size), files[size])));
+  return { imageUrl: url, ...measures };
+}

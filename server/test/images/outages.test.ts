@@ -1,0 +1,50 @@
+import { DAY, Refusal } from '@hereabouts/common';
+import { beforeEach, expect, test } from 'vitest';
+import { uploadForm } from '../support/pictures';
+import { refusal } from '../support/refusal';
+import { serverForFile } from '../support/server';
+import { SMALL_PHOTO, upload } from './support';
+
+// A store that can give out halfway through an image's files.
+const files = new Map<string, Buffer>();
+let failing = false;
+const unlessFailing = (work) => async (name: string, bytes?: Buffer) => {
+  if (failing && name.includes('preview')) throw new Refusal('unavailable');
+  return work(name, bytes);
+};
+const imageStore = {
+  put: unlessFailing((name, bytes) => files.set(name, bytes)),
+  get: unlessFailing((name) => files.get(name)),
+  remove: unlessFailing((name) => files.delete(name)),
+};
+
+const server = await serverForFile({ adapters: { imageStore } });
+beforeEach(() => void (failing = false));
+
+test('the files of an upload that broke off are swept', async () => {
+  failing = true;
+  const reply = await (await server.member()).post('/images', uploadForm(SMALL_PHOTO));
+  expect(reply).toMatchObject(refusal(503, 'unavailable'));
+  expect(files.size).toBe(2);
+
+  failing = false;
+  server.clock.advance(DAY);
+  await server.runJobs('sweep-images');
+  expect(files.size).toBe(0);
+});
+
+test('a removal that broke off is finished by the sweep, and nothing is served meanwhile', async () => {
+  const ana = await server.member();
+  const photoUrl = await upload(ana);
+  await ana.patch('/me', { photoUrl });
+
+  failing = true;
+  await ana.patch('/me', { photoUrl: null });
+  await server.runJobs();
+  failing = false;
+  expect(files.size).toBe(1);
+  expect((await ana.get(`${photoUrl}?size=preview`)).status).toBe(404);
+
+  await server.runJobs('sweep-images');
+  expect(files.size).toBe(0);
+});
