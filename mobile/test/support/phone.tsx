@@ -62,6 +62,7 @@ export function createPhone({ me = {}, routes = {}, adapters: ownAdapters = {} }
     photoFiles: memoryPhotoFiles(),
     uploadMedia: jest.fn(localUpload),
     openSettings: jest.fn(),
+    shareJsonFile: jest.fn(),
     reportCrash: (error) => {
       throw error;
     },

@@ -33,6 +33,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The real bottom sheet, whose scroll view has no native handle here.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // With a cold cache, Jest compiles lazily loaded modules while a test is already waiting.
 configure({ asyncUtilTimeout: 15_000 });
 setUpTests();

@@ -2,7 +2,7 @@
 import { Image, type ImageSource } from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme, type Colors } from '../../core/theme';
+import { radius, useTheme } from '../../core/theme';
 import { Text } from './Text';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function Avatar({ id, name, size, source }: Props) {
-  const { tint, initial } = colorsFor(id, useTheme().colors);
+  const { tint, initial } = useAvatarColors(id);
   const letter = id && name?.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase();
 
   return (
@@ -42,7 +42,8 @@ export function Avatar({ id, name, size, source }: Props) {
   );
 }
 
-function colorsFor(id: string | null, { avatars, subtle, secondary }: Colors) {
+export function useAvatarColors(id: string | null) {
+  const { avatars, subtle, secondary } = useTheme().colors;
   if (!id) return { tint: subtle, initial: secondary };
   const sum = Array.from(id).reduce((total, character) => total + character.charCodeAt(0), 0);
   return avatars[sum % avatars.length] ?? avatars[0];

@@ -10,6 +10,7 @@ const VARIANTS = {
   secondary: { fill: 'subtle', ink: 'text' },
   ghost: { fill: null, ink: 'accent' },
   danger: { fill: 'dangerAction', ink: 'onAction' },
+  caution: { fill: 'dangerTint', ink: 'danger' },
 } as const;
 
 interface Props extends Omit<TouchableProps, 'children'> {

@@ -9,8 +9,6 @@ import { makeStyles, radius, space, ThemeProvider, useTheme } from '../../core/t
 import { useLayer } from './layers';
 import { Text } from './Text';
 
-export const DIALOG_HOST = 'dialogs';
-
 interface Props {
   open: boolean;
   onClose: () => void;
@@ -21,21 +19,24 @@ interface Props {
 }
 
 export function Dialog({ open, ...dialog }: Props) {
+  return open ? <OpenDialog {...dialog} /> : null;
+}
+
+function OpenDialog(dialog: Omit<Props, 'open'>) {
   const { scheme } = useTheme();
-  if (!open) return null;
+  useLayer(dialog.onClose);
 
   return (
-    <Portal hostName={DIALOG_HOST}>
+    <Portal>
       <ThemeProvider choice={scheme}>
-        <OpenDialog {...dialog} />
+        <DialogCard {...dialog} />
       </ThemeProvider>
     </Portal>
   );
 }
 
-function OpenDialog({ onClose, title, body, children }: Omit<Props, 'open'>) {
+function DialogCard({ onClose, title, body, children }: Omit<Props, 'open'>) {
   const styles = useStyles();
-  useLayer(onClose);
 
   return (
     <Animated.View entering={FadeIn.duration(120)} style={[StyleSheet.absoluteFill, styles.scrim]}>
@@ -74,8 +75,7 @@ function OpenDialog({ onClose, title, body, children }: Omit<Props, 'open'>) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  // Above the sheets, which come later in the tree.
-  scrim: { zIndex: 1, backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
   frame: { flex: 1, pointerEvents: 'box-none' },
   centred: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
   card: {

@@ -1,7 +1,8 @@
 // One row of a ListGroup: an action, a link to another screen, a choice or a plain fact.
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ICON_SIZE, makeStyles, space, useTheme } from '../../core/theme';
@@ -10,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: ReactNode;
+  /** Cuts the label short, where it would otherwise wrap. */
+  labelLines?: number;
   icon?: LucideIcon;
   detail?: string;
   value?: string;
@@ -26,6 +29,7 @@ interface Props {
 
 export function ListRow({
   label,
+  labelLines,
   icon: Icon,
   detail,
   value,
@@ -46,7 +50,11 @@ export function ListRow({
       {Icon && <Icon size={ICON_SIZE} color={danger ? colors.danger : colors.secondary} />}
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text tone={danger ? 'danger' : 'default'} style={styles.shrink}>
+          <Text
+            tone={danger ? 'danger' : 'default'}
+            numberOfLines={labelLines}
+            style={styles.shrink}
+          >
             {label}
           </Text>
           {value !== undefined && (
@@ -62,7 +70,8 @@ export function ListRow({
         )}
       </View>
       {right}
-      {selected && <Check size={ICON_SIZE} color={colors.accent} />}
+      {selected === true && <CircleCheck size={22} color={colors.accent} />}
+      {selected === false && <Circle size={22} strokeWidth={1.25} color={colors.muted} />}
       {chevron && <ChevronRight size={18} color={colors.muted} />}
     </>
   );

@@ -1,14 +1,14 @@
 // A bottom sheet as tall as its content, which scrolls once it fills the screen.
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { Portal } from '@gorhom/portal';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space, ThemeProvider, useTheme } from '../../core/theme';
@@ -24,7 +24,6 @@ interface Props {
 }
 
 export function Sheet({ open, ...sheet }: Props) {
-  // Unmounted, the library's modal slides away with the content it last had.
   return open ? <OpenSheet {...sheet} /> : null;
 }
 
@@ -33,47 +32,65 @@ function OpenSheet({ onClose, label, children }: Omit<Props, 'open'>) {
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const modal = useRef<BottomSheetModal>(null);
-
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + space.lg;
+  const { sheetRef, onChange, onClosed, slideAway } = useExit(onClose);
   useLayer(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    modal.current?.present();
-  }, []);
 
   return (
-    <BottomSheetModal
-      ref={modal}
-      stackBehavior="push"
-      topInset={insets.top + space.xl}
-      // Otherwise the whole sheet is one slider to a screen reader.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      backgroundStyle={styles.background}
-      handleComponent={Handle}
-      onDismiss={() => {
-        if (modal.current) onClose();
-      }}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={label}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: Math.max(insets.bottom, keyboardHeight) + space.lg },
-          ]}
+    <Portal handleOnUnmount={slideAway}>
+      <ThemeProvider choice={scheme}>
+        <BottomSheet
+          ref={sheetRef}
+          enablePanDownToClose
+          topInset={insets.top + space.xl}
+          // Otherwise the whole sheet is one slider to a screen reader.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onChange={onChange}
+          onClose={onClosed}
         >
-          <ThemeProvider choice={scheme}>{children}</ThemeProvider>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={label}
+              onAccessibilityEscape={onClose}
+              style={[styles.content, { paddingBottom }]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </ThemeProvider>
+    </Portal>
   );
+}
+
+/** Lets a sheet outlive its owner just long enough to slide away with the content it last had. */
+function useExit(onClosedByMember: () => void) {
+  const sheetRef = useRef<BottomSheet>(null);
+  const risen = useRef(false);
+  const removeOnceClosed = useRef<() => void>(null);
+
+  return {
+    sheetRef,
+    onChange: (index: number) => {
+      risen.current = index >= 0;
+    },
+    onClosed: () => {
+      risen.current = false;
+      (removeOnceClosed.current ?? onClosedByMember)();
+    },
+    slideAway: (remove: () => void) => {
+      removeOnceClosed.current = remove;
+      if (risen.current) sheetRef.current?.forceClose();
+      else remove();
+    },
+  };
 }
 
 function Backdrop({ style, ...position }: BottomSheetBackdropProps) {
@@ -86,7 +103,7 @@ function Backdrop({ style, ...position }: BottomSheetBackdropProps) {
       disappearsOnIndex={-1}
       opacity={1}
       accessibilityLabel={t('common.close')}
-      accessibilityHint=""
+      accessibilityHint={t('common.closeSheetHint')}
       style={[style, styles.backdrop]}
     />
   );
@@ -94,7 +111,7 @@ function Backdrop({ style, ...position }: BottomSheetBackdropProps) {
 
 // The library's own background and handle announce themselves as sliders, in English.
 function Background({ style }: BottomSheetBackgroundProps) {
-  return <View style={style} />;
+  return <View style={[style, useStyles().background]} />;
 }
 
 function Handle() {

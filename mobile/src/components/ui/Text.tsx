@@ -14,7 +14,14 @@ export function Text({ variant = 'body', tone = 'default', mono, center, style, 
   const color = useTheme().colors[tone === 'default' ? 'text' : tone];
   return (
     <NativeText
-      style={[styles[variant], { color }, mono && styles.mono, center && styles.center, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        { color },
+        mono && styles.mono,
+        center && styles.center,
+        style,
+      ]}
       {...rest}
     />
   );
@@ -22,6 +29,8 @@ export function Text({ variant = 'body', tone = 'default', mono, center, style, 
 
 const styles = StyleSheet.create({
   ...typeScale,
+  // As on a phone, a long word in a row breaks instead of pushing its neighbours out.
+  text: { minWidth: 0 },
   mono: { fontFamily: MONO_FONT },
   center: { textAlign: 'center' },
 });

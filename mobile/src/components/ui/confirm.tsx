@@ -1,6 +1,5 @@
 // A yes-or-no question that any code can ask and await.
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -22,7 +21,6 @@ const useQuestion = create<{ asked: Asked | null }>(() => ({ asked: null }));
 /** Resolves to false when the dialog is dismissed, or when another question takes its place. */
 export function confirm(question: Question): Promise<boolean> {
   useQuestion.getState().asked?.answer(false);
-  Keyboard.dismiss();
 
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {

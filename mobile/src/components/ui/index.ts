@@ -1,4 +1,4 @@
-export { Avatar } from './Avatar';
+export { Avatar, useAvatarColors } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';

@@ -1,15 +1,17 @@
 // The sheets and dialogs that are open. Android's back button and Escape close the topmost.
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
 const useLayers = create<{ closers: (() => void)[] }>(() => ({ closers: [] }));
 
-/** Counts the calling component as an open layer for as long as it is mounted. */
+/** Counts the calling component as an open layer for as long as it is mounted. Call it outside
+ * the portal, so that the keyboard is put away before a field inside asks for it. */
 export function useLayer(onClose: () => void): void {
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
+    Keyboard.dismiss();
     const close = () => requestClose();
     useLayers.setState(({ closers }) => ({ closers: [...closers, close] }));
     return () =>

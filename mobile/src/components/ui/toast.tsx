@@ -81,7 +81,6 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    zIndex: 2,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -3,9 +3,10 @@ import type { Profile } from '@hereabouts/common';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Skeleton, Text } from '../../../components/ui';
+import { Skeleton, Text } from '../../../components/ui';
 import { makeStyles, radius, space, useTheme } from '../../../core/theme';
 import { useFormat } from '../../../i18n';
+import { MemberAvatar } from '../../photos';
 import { CellMosaic } from './CellMosaic';
 
 const PHOTO_SIZE = 104;
@@ -18,9 +19,9 @@ export function ProfileCard({ profile }: { profile: Profile }) {
 
   return (
     <View style={styles.card}>
-      <CellMosaic seed={profile.id} />
+      <CellMosaic userId={profile.id} />
       <View style={styles.photo}>
-        <Avatar id={profile?.id ?? null} name={profile?.username ?? null} size={PHOTO_SIZE} />
+        <MemberAvatar user={profile} size={PHOTO_SIZE} />
       </View>
       <View style={styles.words}>
         <Text role="heading" variant="title" center>
@@ -48,7 +49,7 @@ export function ProfileCardSkeleton() {
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.card}>
-      <CellMosaic seed="" />
+      <CellMosaic userId={null} />
       <View style={styles.photo}>
         <Skeleton width={PHOTO_SIZE} height={PHOTO_SIZE} radius={radius.full} />
       </View>

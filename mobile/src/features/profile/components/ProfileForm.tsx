@@ -8,6 +8,7 @@ import { Button, Text, TextField } from '../../../components/ui';
 import { useMe } from '../../../core/session';
 import { space } from '../../../core/theme';
 import { errorText } from '../../../i18n';
+import { ProfilePhotoField } from '../../photos';
 import type { useProfileForm } from '../hooks/useProfileForm';
 
 const explain = (error?: Pick<FieldError, 'message'>) => error && errorText(error.message);
@@ -26,6 +27,12 @@ export function ProfileForm({ control, save }: ReturnType<typeof useProfileForm>
 
   return (
     <View style={styles.form}>
+      <ProfilePhotoField
+        user={{ id, username: username.value }}
+        value={photoUrl}
+        onChange={setPhotoUrl}
+        onUploadingChange={setUploading}
+      />
       <TextField
         {...username}
         onChangeText={setUsername}

@@ -2,7 +2,9 @@
 import type { Author } from '@hereabouts/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Button, ListRow } from '../../../components/ui';
+import { Button, ListRow } from '../../../components/ui';
+import { TOUCH_TARGET } from '../../../core/theme';
+import { MemberAvatar } from '../../photos';
 
 interface Props {
   user: Author | null;
@@ -18,8 +20,9 @@ export function MemberRow({ user, detail, action, busy, onPress }: Props) {
 
   return (
     <ListRow
-      left={<Avatar id={user?.id ?? null} name={user?.username ?? null} size={40} />}
+      left={<MemberAvatar user={user} size={40} />}
       label={name}
+      labelLines={1}
       detail={detail}
       right={
         <Button
@@ -37,5 +40,5 @@ export function MemberRow({ user, detail, action, busy, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '45%', minWidth: 44, paddingHorizontal: 0 },
+  action: { maxWidth: '45%', minWidth: TOUCH_TARGET, paddingHorizontal: 0 },
 });

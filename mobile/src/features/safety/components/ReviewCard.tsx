@@ -6,9 +6,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Text, Touchable } from '../../../components/ui';
+import { Text, Touchable } from '../../../components/ui';
 import { makeStyles, radius, space, TOUCH_TARGET } from '../../../core/theme';
 import { useFormat } from '../../../i18n';
+import { MemberAvatar, MessagePhoto } from '../../photos';
 import { Tag } from './Tag';
 import { Verdicts } from './Verdicts';
 
@@ -26,7 +27,7 @@ export function ReviewCard({ message, reasons }: ReviewQueue['cases'][number]) {
         onPress={author && (() => navigation.navigate('UserProfile', { userId: author.id }))}
         style={styles.author}
       >
-        <Avatar id={author?.id ?? null} name={author?.username ?? null} size={40} />
+        <MemberAvatar user={author} size={40} />
         <View style={styles.byline}>
           <Text variant="bodyStrong">{author?.username ?? t('common.deletedUser')}</Text>
           <Text variant="small" tone="muted">
@@ -39,11 +40,12 @@ export function ReviewCard({ message, reasons }: ReviewQueue['cases'][number]) {
       </Touchable>
 
       <View style={styles.message}>
-        {message.text !== null && (
-          <Text selectable style={styles.text}>
-            {message.text}
-          </Text>
+        {message.imageUrl !== null && (
+          <View style={styles.photo}>
+            <MessagePhoto message={message} />
+          </View>
         )}
+        {message.text !== null && <Text selectable>{message.text}</Text>}
       </View>
 
       <View style={styles.tags}>
@@ -83,7 +85,17 @@ const useStyles = makeStyles(({ colors }) => ({
     opacity: 1,
   },
   byline: { flex: 1 },
-  message: { borderRadius: radius.card, backgroundColor: colors.canvas, overflow: 'hidden' },
-  text: { padding: space.md },
+  message: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.canvas,
+  },
+  photo: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    borderRadius: radius.small,
+    overflow: 'hidden',
+  },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

@@ -33,7 +33,7 @@ export function Verdicts({ message }: { message: Message }) {
           key={verdict}
           label={labelOf(verdict)}
           icon={ICONS[verdict]}
-          variant="secondary"
+          variant={verdict === 'restore' ? 'secondary' : 'caution'}
           size="small"
           busy={pending === verdict}
           disabled={pending !== null}
@@ -47,5 +47,11 @@ export function Verdicts({ message }: { message: Message }) {
 
 const styles = StyleSheet.create({
   verdicts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  verdict: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', borderRadius: radius.control },
+  verdict: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
 });

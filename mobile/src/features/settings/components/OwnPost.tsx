@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/ui';
 import { makeStyles, radius, space } from '../../../core/theme';
 import { useFormat } from '../../../i18n';
+import { MessagePhoto } from '../../photos';
 
 export function OwnPost({ post }: { post: Message }) {
   const styles = useStyles();
@@ -13,13 +14,16 @@ export function OwnPost({ post }: { post: Message }) {
 
   return (
     <View role="article" style={styles.card}>
-      <View style={styles.words}>
-        {post.status === 'hidden' && <Text tone="muted">{t('settings.posts.hidden')}</Text>}
-        {post.text !== null && <Text selectable>{post.text}</Text>}
-        <Text variant="caption" tone="muted">
-          {format.relativeTime(post.createdAt)}
-        </Text>
-      </View>
+      {post.imageUrl !== null && (
+        <View style={styles.photo}>
+          <MessagePhoto message={post} />
+        </View>
+      )}
+      {post.status === 'hidden' && <Text tone="muted">{t('settings.posts.hidden')}</Text>}
+      {post.text !== null && <Text selectable>{post.text}</Text>}
+      <Text variant="caption" tone="muted">
+        {format.relativeTime(post.createdAt)}
+      </Text>
     </View>
   );
 }
@@ -29,7 +33,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
-    overflow: 'hidden',
+    gap: 6,
+    padding: space.md,
   },
-  words: { gap: space.xs, padding: space.md },
+  photo: { alignSelf: 'flex-start', borderRadius: radius.small, overflow: 'hidden' },
 }));

@@ -2,8 +2,9 @@
 import type { Me } from '@hereabouts/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Text, Touchable } from '../../../components/ui';
+import { Text, Touchable } from '../../../components/ui';
 import { space } from '../../../core/theme';
+import { MemberAvatar } from '../../photos';
 
 export function OwnProfileLink({ me, onPress }: { me: Me; onPress: () => void }) {
   const { t } = useTranslation();
@@ -11,7 +12,7 @@ export function OwnProfileLink({ me, onPress }: { me: Me; onPress: () => void })
 
   return (
     <Touchable onPress={onPress} style={styles.link}>
-      <Avatar id={user?.id ?? null} name={user?.username ?? null} size={56} />
+      <MemberAvatar user={user} size={56} />
       <View style={styles.words}>
         <Text variant="barTitle" numberOfLines={1}>
           {me.username}

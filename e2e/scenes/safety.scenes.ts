@@ -1,0 +1,52 @@
+import { expect, test } from '../support';
+import { press } from '../support/controls';
+
+test('moderation and blocking', async ({ phone, member, shoot }) => {
+  const moderator = await member({ username: 'marta_k', bio: 'Canal walker.', moderator: true });
+  const seller = await member({ username: 'best_deals_worldwide' });
+  const grump = await member({
+    username: 'jonas_b',
+    bio: 'Third floor, the balcony with too many tomatoes.',
+  });
+  const advert = await seller.post('Cheap watches, today only! Message me for the link.');
+  const insult = await grump.post('Whoever parked across the gate is an idiot.');
+  for (const reason of ['spam', 'spam', 'other']) {
+    await (await member()).api.post(`/messages/${advert.id}/reports`, { reason });
+  }
+  await seller.api.post(`/messages/${insult.id}/reports`, { reason: 'abuse' });
+
+  const app = await phone({ as: moderator });
+  async function visit(row: string, awaited: string, name: string) {
+    await press(app, row);
+    await expect(app.getByText(awaited)).toBeVisible();
+    await shoot(app, name);
+    await press(app, 'Back');
+  }
+
+  await app.openTab('Settings');
+  await expect(app.getByRole('button', { name: 'Reported messages 2' })).toBeVisible();
+  await shoot(app, 'settings-moderator');
+  await visit('Blocked users', "You haven't blocked anyone", 'blocked-empty');
+  await visit('Suspended members', 'Nobody is suspended', 'suspensions-empty');
+  await visit('Reported messages', 'Still visible', 'review');
+
+  await press(app, 'Reported messages', 'jonas_b');
+  await expect(app.getByText('Joined')).toBeVisible();
+  await shoot(app, 'profile');
+  await moderator.api.put(`/blocks/${seller.id}`);
+  await press(app, 'Block');
+  await press(app.getByRole('dialog'), 'Block');
+  await expect(app.getByText('You blocked jonas_b.')).toBeVisible();
+  await shoot(app, 'profile-blocked');
+  await press(app, 'Back', 'Back');
+  await visit('Blocked users', 'hidden on all your devices', 'blocked');
+
+  await moderator.api.post(`/moderation/messages/${advert.id}/decisions`, { action: 'suspend' });
+  await moderator.api.post(`/moderation/messages/${insult.id}/decisions`, { action: 'remove' });
+  await visit('Suspended members', 'until it is lifted', 'suspensions');
+  await visit('Reported messages', 'Nothing to review', 'review-empty');
+
+  const suspended = await phone({ as: seller });
+  await expect(suspended.getByText('operator@example.org')).toBeVisible();
+  await shoot(suspended, 'suspended');
+});
