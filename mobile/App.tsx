@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ui';
 import { AppearanceProvider } from './src/core/appearance';
 import { SignInProvider } from './src/core/session';
+import { AreaLinkProvider } from './src/features/map';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Adapters } from './src/services/adapters';
 
@@ -16,7 +17,9 @@ export function App({ adapters }: { adapters: Adapters }) {
           <AppearanceProvider storage={adapters.storage}>
             <ErrorBoundary onError={adapters.reportCrash}>
               <SignInProvider adapters={adapters}>
-                <RootNavigator />
+                <AreaLinkProvider links={adapters.links}>
+                  <RootNavigator />
+                </AreaLinkProvider>
               </SignInProvider>
             </ErrorBoundary>
           </AppearanceProvider>

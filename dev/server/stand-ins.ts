@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 import { folderStore } from '@hereabouts/server/features/images/folder-store';
 import { createInbox, type ReceivedMail } from './inbox';
+import { createSampleWeather } from './sample-weather';
 
 interface Options {
   /** A folder that lasts as long as the database. */
@@ -15,5 +16,6 @@ export function createStandIns(options: Options) {
   return {
     imageStore: folderStore(join(options.dataFolder, 'images')),
     mailer: createInbox(options.onMail),
+    weather: createSampleWeather(),
   };
 }

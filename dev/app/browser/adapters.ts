@@ -1,4 +1,5 @@
 // What the app is handed in a browser.
+import { BlankGrid } from '@hereabouts/mobile/src/features/map';
 import type { Adapters } from '@hereabouts/mobile/src/services/adapters';
 import { createLocator } from '@hereabouts/mobile/src/services/location';
 import { multipartUpload } from '@hereabouts/mobile/src/services/photos/upload';
@@ -7,6 +8,7 @@ import { showToast } from '@hereabouts/mobile/src/components/ui';
 import { RETURN_PATH, SERVER_PORT } from '../../ports';
 import { blobAt, tabPhotoFiles } from './photoFiles';
 import { tabStorage, tabTokenStore } from './tabStorage';
+import { pageLinks } from './links';
 
 // Each browser test has a server of its own, and leaves its address in the tab.
 const serverUrl =
@@ -21,6 +23,8 @@ export const adapters: Adapters = {
   createRealtime: createSocketRealtime,
   photoFiles: tabPhotoFiles,
   uploadMedia: multipartUpload(blobAt),
+  MapSurface: BlankGrid,
+  links: pageLinks,
   openSettings: () => showToast({ text: 'On a phone, this opens the system settings.' }),
   reportCrash: console.error,
 };

@@ -1,6 +1,7 @@
 // The tabs, and the screens that open over them.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useKeepConnected } from '../core/network';
+import { useFollowAreaLinks } from '../features/map';
 import { PhotoPreviewScreen, PhotoViewerScreen } from '../features/photos';
 import { YourDataScreen } from '../features/privacy';
 import { EditOwnProfileScreen, UserProfileScreen } from '../features/profile';
@@ -19,6 +20,7 @@ const Stack = createNativeStackNavigator<MemberRoutes>();
 export function MemberNavigator() {
   useKeepConnected();
   useFollowBlocks();
+  useFollowAreaLinks();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

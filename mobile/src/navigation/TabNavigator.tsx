@@ -4,12 +4,14 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Map from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../core/theme';
 import { NoAreaYet, useStartsOnMap } from '../features/area';
+import { MapScreen } from '../features/map';
 import { SettingsScreen } from '../features/settings';
 import type { TabRoutes } from './types';
 
@@ -43,6 +45,7 @@ export function TabNavigator() {
       }}
     >
       <Tabs.Screen name="Chat" component={NoAreaYet} options={tab(t('tabs.chat'), MessageCircle)} />
+      <Tabs.Screen name="Map" component={MapScreen} options={tab(t('tabs.map'), Map)} />
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}

@@ -1,5 +1,8 @@
 // Everything that an entry point hands to the app.
+import type { ComponentType } from 'react';
+import type { Links } from './links';
 import type { Locator } from './location';
+import type { MapSurfaceProps } from './mapSurface';
 import type { PhotoFiles } from './photos/files';
 import type { MediaUpload } from './photos/upload';
 import type { Realtime } from './realtime';
@@ -29,6 +32,8 @@ export interface Adapters {
   createRealtime: (serverUrl: string, token: string) => Realtime;
   photoFiles: PhotoFiles;
   uploadMedia: MediaUpload;
+  MapSurface: ComponentType<MapSurfaceProps>;
+  links: Links;
   /** Opens the system's settings for this app. */
   openSettings: () => void;
   /** Lets the member save or send a file. */

@@ -2,6 +2,7 @@
 import { act, render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../App';
+import { BlankGrid } from '../../src/features/map';
 import { localUpload, memoryPhotoFiles } from './memoryPhotos';
 import { memoryRest } from './memoryRest';
 import { memorySocket } from './memorySocket';
@@ -40,6 +41,8 @@ export function createPhone({ me = {}, routes = {}, adapters: ownAdapters = {} }
     'GET /areas/:geohash/messages': { messages: [], nextCursor: null, revision: 0, epoch: 'first' },
     'GET /areas/:geohash/changes': { messages: [], revision: 0, epoch: 'first' },
     'GET /blocks': { blocks: [] },
+    'GET /activity': { cells: [] },
+    'GET /weather': { tempC: 14, humidity: 62, windMs: 3.4, fetchedAt: new Date().toISOString() },
     ...routes,
   });
 
@@ -61,6 +64,8 @@ export function createPhone({ me = {}, routes = {}, adapters: ownAdapters = {} }
     createRealtime: () => socket.realtime,
     photoFiles: memoryPhotoFiles(),
     uploadMedia: jest.fn(localUpload),
+    MapSurface: BlankGrid,
+    links: { share: jest.fn(async () => {}), onOpen: () => () => {} },
     openSettings: jest.fn(),
     shareJsonFile: jest.fn(),
     reportCrash: (error) => {

@@ -30,7 +30,7 @@ export function createJsonWeather(
       throw Object.assign(new Error('Refused'), { code: `HTTP_${response.status}` });
     }
 
-    const body: unknown = await response.json();
+    const body = await response.json();
     const [tempC, humidity, windMs] = readings.parse(fields.map((path) => valueAt(body, path)));
     return { tempC, humidity: Math.round(humidity), windMs };
   };

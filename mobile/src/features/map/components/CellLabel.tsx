@@ -1,0 +1,68 @@
+// What a cell says on either surface: its code, its count and its marks.
+import Eye from 'lucide-react-native/icons/eye';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../components/ui';
+import { makeStyles, radius, space, useTheme } from '../../../core/theme';
+import type { DrawnCell } from '../../../services/mapSurface';
+
+const MARK_SIZE = 12;
+const LONGEST_COUNT = 999;
+
+// The text keeps its size, as a cell cannot grow with it. The area sheet has the same facts at any size.
+export function CellLabel({ geohash, count, own, open, favorite, roomy }: DrawnCell) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const marked = own || open;
+  const Mark = own ? LocateFixed : Eye;
+
+  return (
+    <View collapsable={false} style={styles.label}>
+      <Text
+        mono
+        allowFontScaling={false}
+        tone={count ? 'default' : 'secondary'}
+        style={styles.text}
+      >
+        {geohash}
+      </Text>
+      <View style={styles.facts}>
+        {marked && !roomy && <Mark size={MARK_SIZE} color={colors.text} />}
+        {favorite && <Star size={MARK_SIZE} color={colors.accent} fill={colors.decoration} />}
+        {count !== null && count > 0 && (
+          <Text allowFontScaling={false} style={[styles.text, styles.strong]}>
+            {count > LONGEST_COUNT ? `${LONGEST_COUNT}+` : count}
+          </Text>
+        )}
+      </View>
+      {marked && roomy && (
+        <Text
+          allowFontScaling={false}
+          style={[styles.text, styles.strong, styles.pill, own && styles.ownPill]}
+        >
+          {t(own ? 'map.own' : 'map.open')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  label: { alignItems: 'center' },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+  text: { fontSize: 11, lineHeight: 14 },
+  strong: { fontWeight: '600' },
+  pill: {
+    marginTop: 1,
+    paddingHorizontal: 6,
+    paddingVertical: space.xxs,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+    backgroundColor: colors.action,
+    color: colors.onAction,
+  },
+  ownPill: { backgroundColor: colors.ownCell, color: colors.onOwnCell },
+}));
