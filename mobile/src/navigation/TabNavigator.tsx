@@ -10,7 +10,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../core/theme';
-import { NoAreaYet, useStartsOnMap } from '../features/area';
+import { useStartsOnMap } from '../features/area';
+import { AreaChatScreen } from '../features/chat';
 import { MapScreen } from '../features/map';
 import { SettingsScreen } from '../features/settings';
 import type { TabRoutes } from './types';
@@ -44,7 +45,11 @@ export function TabNavigator() {
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
       }}
     >
-      <Tabs.Screen name="Chat" component={NoAreaYet} options={tab(t('tabs.chat'), MessageCircle)} />
+      <Tabs.Screen
+        name="Chat"
+        component={AreaChatScreen}
+        options={tab(t('tabs.chat'), MessageCircle)}
+      />
       <Tabs.Screen name="Map" component={MapScreen} options={tab(t('tabs.map'), Map)} />
       <Tabs.Screen
         name="Settings"

@@ -1,0 +1,46 @@
+// The outside of a row. A screen reader stops here once, and on nothing inside.
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, space } from '../../../core/theme';
+
+type Absent = false | null | undefined;
+
+export interface Spoken {
+  sentence: (string | Absent)[];
+  /** The first is also the one for a double tap. */
+  actions: ({ label: string; run: () => void } | Absent)[];
+}
+
+interface Props extends Spoken {
+  lit?: boolean;
+  children: ReactNode;
+}
+
+export function RowFrame({ sentence, actions, lit, children }: Props) {
+  const styles = useStyles();
+  const offered = actions
+    .filter((action) => !!action)
+    .map((action, index) => ({ ...action, name: index === 0 ? 'activate' : `action${index}` }));
+
+  return (
+    <View
+      accessible
+      role="article"
+      aria-label={sentence.filter(Boolean).join(', ')}
+      accessibilityActions={offered.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        offered.find(({ name }) => name === nativeEvent.actionName)?.run()
+      }
+      onAccessibilityTap={offered[0]?.run}
+    >
+      <View importantForAccessibility="no-hide-descendants" style={[styles.row, lit && styles.lit]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { paddingHorizontal: space.lg, paddingTop: space.xxs, paddingBottom: 9 },
+  lit: { backgroundColor: colors.accentHalo },
+}));

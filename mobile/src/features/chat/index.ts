@@ -1,0 +1,1 @@
+export { AreaChatScreen } from './screens/AreaChatScreen';

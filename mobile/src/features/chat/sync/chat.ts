@@ -1,0 +1,46 @@
+// The chat without its screens: plain TypeScript, which also runs under Node.
+//
+// The way of a message: the composer calls `outbox.send`, which calls `message:send`. The server
+// commits it and broadcasts `message:new`. A neighbour's `visit` hears that and merges it into the
+// room's log, which is the query that their list shows.
+import type { Message } from '@hereabouts/common';
+import type { Session } from '../../../core/session';
+import { createOpenRoom } from './openRoom';
+import { createOutbox, type PhotoCarrier } from './outbox';
+import { createRooms } from './rooms';
+import { createVotes } from './votes';
+
+export type Chat = ReturnType<typeof createChat>;
+
+export function createChat(
+  session: Pick<Session, 'api' | 'realtime' | 'queries' | 'storage'>,
+  { photos, onVoteRefused }: { photos: PhotoCarrier; onVoteRefused: (refusal: unknown) => void },
+) {
+  const outbox = createOutbox(session, photos, acknowledged);
+  const votes = createVotes(session, acknowledged, onVoteRefused);
+  const rooms = createRooms(session, (log) => outbox.settle(log));
+  const openRoom = createOpenRoom(session, rooms);
+
+  // Saved at once, because the outbox or the votes are about to forget it.
+  function acknowledged(message: Message): void {
+    openRoom.acknowledged(message);
+    rooms.saveNow();
+  }
+
+  session.realtime.onLink(({ up }) => {
+    if (!up) return;
+    outbox.resume();
+    votes.resume();
+  });
+
+  return {
+    rooms,
+    openRoom,
+    outbox,
+    votes,
+
+    setBlocked(ids: ReadonlySet<string>): void {
+      if (!rooms.applyBlocks(ids)) openRoom.revisit();
+    },
+  };
+}
