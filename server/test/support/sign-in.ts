@@ -11,13 +11,17 @@ const unescape = (text: string) =>
     .replaceAll('&gt;', '>')
     .replaceAll('&amp;', '&');
 
-/** Submits a page's form: its hidden fields, and what was typed. */
-export function submit(server: TestServer, page: { body: string }, typed: object, action?: string) {
+/** What a page's form sends: its hidden fields, and what was typed. */
+export function fieldsOf(page: { body: string }, typed: object) {
   const hidden = [...page.body.matchAll(/type="hidden" name="(\w+)" value="([^"]*)"/g)];
   const fields = Object.fromEntries(hidden.map(([, name, value]) => [name, unescape(value)]));
+  return new URLSearchParams({ ...fields, ...typed });
+}
+
+export function submit(server: TestServer, page: { body: string }, typed: object, action?: string) {
   return server.stranger.post(
     action ?? page.body.match(/ action="([^"]+)"/)[1],
-    new URLSearchParams({ ...fields, ...typed }),
+    fieldsOf(page, typed),
   );
 }
 
@@ -34,8 +38,11 @@ export async function openSignIn(server: TestServer, parameters = {}) {
     state: 'opaque',
     ...parameters,
   });
-  const path = `/auth/authorize?${query}`;
-  return { verifier, path, page: await server.stranger.get(path) };
+  return {
+    verifier,
+    query: String(query),
+    page: await server.stranger.get(`/auth/authorize?${query}`),
+  };
 }
 
 /** Goes as far as the redirect, and returns the fields for `/auth/token`. */

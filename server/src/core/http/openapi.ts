@@ -31,7 +31,7 @@ export async function describeApi(http: Http, { settings }: Core): Promise<void>
       const access = described.route.config?.access ?? 'member';
       const schema = {
         ...described.schema,
-        description: AUDIENCES[access],
+        description: [AUDIENCES[access], described.schema.description].join(' ').trim(),
         security: access === 'public' ? [] : [{ session: [] }],
         response: { ...(described.route.schema?.response as object), default: failureSchema },
       };

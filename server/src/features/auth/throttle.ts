@@ -52,7 +52,7 @@ function counterOf({ settings, clock }: Core, whose: string, { windowMs }: Allow
   };
 }
 
-// One IPv6 subscriber holds a whole /64.
+// One IPv6 subscriber holds a whole /64. A proxy may pass on something that is no address.
 function networkOf(ip: string): string {
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+  return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join('.') : ip;
 }
