@@ -4,6 +4,7 @@ import { createServer, type ServerAdapters } from '@hereabouts/server/app';
 import type { Http } from '@hereabouts/server/core/http/http';
 import type { Settings } from '@hereabouts/server/core/settings';
 import { RETURN_PATH } from '../ports';
+import { pushRoutes } from './pushes';
 import { devRoutes } from './routes';
 import type { StandIns } from './stand-ins';
 
@@ -29,6 +30,7 @@ export async function createDevServer(
     (dev: Http, _options, done) => {
       admitOnly(dev, appOrigins);
       devRoutes(dev, standIns);
+      pushRoutes(dev, server.core, standIns.pushSender);
       done();
     },
     { prefix: '/dev' },

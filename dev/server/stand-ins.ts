@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { folderStore } from '@hereabouts/server/features/images/folder-store';
 import { createInbox, type ReceivedMail } from './inbox';
 import { createSampleWeather } from './sample-weather';
+import { createPushTray } from './pushes';
 
 interface Options {
   /** A folder that lasts as long as the database. */
@@ -17,5 +18,6 @@ export function createStandIns(options: Options) {
     imageStore: folderStore(join(options.dataFolder, 'images')),
     mailer: createInbox(options.onMail),
     weather: createSampleWeather(),
+    pushSender: createPushTray(),
   };
 }

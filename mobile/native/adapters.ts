@@ -14,8 +14,14 @@ import { phoneLinks } from './links';
 import { phonePhotoFiles } from './photoFiles';
 import { startCrashReports } from './sentry';
 import { createJsonSharing } from './shareJsonFile';
+import { createSystemPush } from './systemPush';
 
-export function phoneAdapters({ serverUrl, sentryDsn, googleMaps }: BuildConfig): Adapters {
+export function phoneAdapters({
+  serverUrl,
+  sentryDsn,
+  googleMaps,
+  pushPlatforms,
+}: BuildConfig): Adapters {
   return {
     serverUrl,
     redirectUri: APP_REDIRECT_URI,
@@ -28,6 +34,7 @@ export function phoneAdapters({ serverUrl, sentryDsn, googleMaps }: BuildConfig)
     // Google's map crashes in a build that has no key.
     MapSurface: googleMaps && Platform.select(googleMaps) ? GoogleSurface : BlankGrid,
     links: phoneLinks(serverUrl),
+    push: pushPlatforms?.includes(Platform.OS) ? createSystemPush() : undefined,
     openSettings: () => void Linking.openSettings(),
     shareJsonFile: createJsonSharing(),
     reportCrash: sentryDsn ? startCrashReports(sentryDsn) : console.error,

@@ -7,6 +7,8 @@ const buildConfig = z.object({
   sentryDsn: z.string().optional(),
   /** Which platforms were given a key. */
   googleMaps: z.object({ ios: z.boolean(), android: z.boolean() }).optional(),
+  /** The platforms for which the build was given push credentials. */
+  pushPlatforms: z.array(z.string()).optional(),
 });
 export type BuildConfig = z.infer<typeof buildConfig>;
 

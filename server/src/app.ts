@@ -19,7 +19,11 @@ import { deletionRoute } from './features/deletion/routes';
 import { removeUnusedImages } from './features/images/removal';
 import { imageRoutes } from './features/images/routes';
 import type { ImageStore } from './features/images/store';
+import { favoriteRoutes } from './features/favorites/routes';
 import { legalPages } from './features/legal/legal-pages';
+import { startNotifications } from './features/notifications/pipeline';
+import { notificationRoutes } from './features/notifications/routes';
+import type { PushSender } from './features/notifications/sender';
 import { expirePosts } from './features/own-data/expiry';
 import { ownDataRoutes } from './features/own-data/routes';
 import { addPages } from './features/pages/pages';
@@ -40,6 +44,8 @@ export interface ServerAdapters {
   mailer: Mailer;
   weather?: WeatherSource;
   imageStore: ImageStore;
+  /** Left out when the operator runs no relay. */
+  pushSender?: PushSender;
   /** The exact addresses that sign-in may return to. */
   redirectUris: string[];
   corsOrigins: string[];
@@ -55,7 +61,10 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
   guardRoutes(http, core);
   limitRequests(http, core);
   healthRoute(http, core);
-  aboutRoute(http, { contactEmail: settings.CONTACT_EMAIL, pushAvailable: false });
+  aboutRoute(http, {
+    contactEmail: settings.CONTACT_EMAIL,
+    pushAvailable: adapters.pushSender !== undefined,
+  });
   await addPages(http, core, (pages) => {
     signInPages(pages, core, adapters);
     deletionPages(pages, core, adapters.mailer);
@@ -78,6 +87,9 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
   messageRoutes(http, core, messaging);
   activityRoute(http, core);
   weatherRoute(http, core, adapters.weather);
+  favoriteRoutes(http, core);
+  notificationRoutes(http, core);
+  startNotifications(http, core, live, adapters.pushSender);
 
   return {
     core,

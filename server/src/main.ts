@@ -6,6 +6,7 @@ import { createLog } from './core/logging';
 import { createSmtpMailer } from './core/mail';
 import { readSettings, StartupError } from './core/settings';
 import { openImageStore } from './features/images/open-store';
+import { createRelaySender } from './features/notifications/relay';
 import { closeOnSignal } from './core/shutdown';
 import { createJsonWeather } from './features/weather/json-source';
 
@@ -19,6 +20,9 @@ try {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     weather: settings.WEATHER_URL
       ? createJsonWeather(settings.WEATHER_URL, settings.WEATHER_FIELDS)
+      : undefined,
+    pushSender: settings.PUSH_RELAY_URL
+      ? createRelaySender({ url: settings.PUSH_RELAY_URL, iosTopic: settings.APP_ID })
       : undefined,
     redirectUris: [APP_REDIRECT_URI],
     corsOrigins: [],

@@ -4,6 +4,7 @@ import type { ErrorCode } from '../errors';
 import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
 import { typedText } from '../text';
+import { geohashSchema } from './areas';
 import { imageUrlSchema } from './images';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
@@ -56,6 +57,7 @@ export const meChangesSchema = z
     username: usernameSchema,
     bio: bioSchema,
     photoUrl: imageUrlSchema.nullable(),
+    lastArea: geohashSchema.describe('The open area, when turning `notifyCurrentArea` on'),
   })
   .partial();
 export type MeChanges = z.infer<typeof meChangesSchema>;

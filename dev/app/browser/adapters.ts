@@ -7,6 +7,7 @@ import { createSocketRealtime } from '@hereabouts/mobile/src/services/socketReal
 import { showToast } from '@hereabouts/mobile/src/components/ui';
 import { RETURN_PATH, SERVER_PORT } from '../../ports';
 import { blobAt, tabPhotoFiles } from './photoFiles';
+import { createLocalGateway } from '../push/localGateway';
 import { tabStorage, tabTokenStore } from './tabStorage';
 import { pageLinks } from './links';
 
@@ -25,6 +26,7 @@ export const adapters: Adapters = {
   uploadMedia: multipartUpload(blobAt),
   MapSurface: BlankGrid,
   links: pageLinks,
+  push: createLocalGateway(serverUrl, tabStorage),
   openSettings: () => showToast({ text: 'On a phone, this opens the system settings.' }),
   reportCrash: console.error,
 };

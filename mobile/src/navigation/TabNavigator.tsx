@@ -7,12 +7,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import Map from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
+import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../core/theme';
 import { useStartsOnMap } from '../features/area';
 import { AreaChatScreen } from '../features/chat';
 import { MapScreen } from '../features/map';
+import { FavoritesScreen, useFavoritesTab } from '../features/favorites';
+import { usePushes } from '../features/notifications';
 import { SettingsScreen } from '../features/settings';
 import type { TabRoutes } from './types';
 
@@ -31,6 +34,8 @@ export function TabNavigator() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const startsOnMap = useStartsOnMap();
+  const unreadBadge = useFavoritesTab();
+  usePushes();
 
   return (
     <Tabs.Navigator
@@ -51,6 +56,11 @@ export function TabNavigator() {
         options={tab(t('tabs.chat'), MessageCircle)}
       />
       <Tabs.Screen name="Map" component={MapScreen} options={tab(t('tabs.map'), Map)} />
+      <Tabs.Screen
+        name="Favorites"
+        component={FavoritesScreen}
+        options={{ ...tab(t('tabs.favorites'), Star), ...unreadBadge }}
+      />
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}

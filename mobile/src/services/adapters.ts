@@ -5,6 +5,7 @@ import type { Locator } from './location';
 import type { MapSurfaceProps } from './mapSurface';
 import type { PhotoFiles } from './photos/files';
 import type { MediaUpload } from './photos/upload';
+import type { PushGateway } from './push';
 import type { Realtime } from './realtime';
 
 export interface TokenStore {
@@ -34,6 +35,8 @@ export interface Adapters {
   uploadMedia: MediaUpload;
   MapSurface: ComponentType<MapSurfaceProps>;
   links: Links;
+  /** Left out by a build that has no push credentials. */
+  push?: PushGateway;
   /** Opens the system's settings for this app. */
   openSettings: () => void;
   /** Lets the member save or send a file. */

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { App } from '../../App';
 import { BlankGrid } from '../../src/features/map';
 import { localUpload, memoryPhotoFiles } from './memoryPhotos';
+import { memoryPush } from './memoryPush';
 import { memoryRest } from './memoryRest';
 import { memorySocket } from './memorySocket';
 
@@ -43,6 +44,9 @@ export function createPhone({ me = {}, routes = {}, adapters: ownAdapters = {} }
     'GET /blocks': { blocks: [] },
     'GET /activity': { cells: [] },
     'GET /weather': { tempC: 14, humidity: 62, windMs: 3.4, fetchedAt: new Date().toISOString() },
+    'GET /favorites': { favorites: [] },
+    'GET /about': { contactEmail: 'operator@example.org', pushAvailable: true },
+    'POST /device-tokens': '',
     ...routes,
   });
 
@@ -66,6 +70,7 @@ export function createPhone({ me = {}, routes = {}, adapters: ownAdapters = {} }
     uploadMedia: jest.fn(localUpload),
     MapSurface: BlankGrid,
     links: { share: jest.fn(async () => {}), onOpen: () => () => {} },
+    push: memoryPush(),
     openSettings: jest.fn(),
     shareJsonFile: jest.fn(),
     reportCrash: (error) => {

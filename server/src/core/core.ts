@@ -5,7 +5,7 @@ import type { Clock } from './clock';
 import { connect, type Database } from './database/connect';
 import { checkSecret } from './database/installation';
 import { migrate } from './database/migrate';
-import { createJobs, type Jobs } from './jobs';
+import { createJobs, releaseAbandonedJobs, type Jobs } from './jobs';
 import type { Log } from './logging';
 import { createMetrics, type Metrics } from './metrics';
 import { createRateLimits, type DefineRateLimit } from './rate-limits';
@@ -42,6 +42,7 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
   const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL, log) : undefined;
   const metrics = createMetrics(pool, redis);
   const jobs = createJobs(pool, log);
+  jobs.repeat('release-abandoned-jobs', '* * * * *', () => releaseAbandonedJobs(db));
   return {
     settings,
     clock,

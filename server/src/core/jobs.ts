@@ -79,6 +79,16 @@ export function createJobs(pgPool: Pool, log: Log) {
   };
 }
 
+/** The library would leave the jobs of a crashed process locked for four hours. */
+export async function releaseAbandonedJobs(db: Database): Promise<void> {
+  // The queue keeps the database's time.
+  await sql`
+    select graphile_worker.force_unlock_workers(array(
+      select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'
+    ))
+  `.execute(db);
+}
+
 export async function addJob(
   db: Database,
   name: string,

@@ -48,6 +48,7 @@ const releaseSettings = serverSettings
     WEATHER_URL: weatherUrl.optional(),
     WEATHER_FIELDS: weatherFields.prefault('tempC,humidity,windMs'),
     PUSH_RELAY_URL: webUrl.optional(),
+    APP_ID: z.string().default('org.hereabouts.app'),
   })
   .refine(({ MEDIA_DIR, S3_URL }) => (MEDIA_DIR === undefined) !== (S3_URL === undefined), {
     error: 'Set either MEDIA_DIR or S3_URL',

@@ -5,6 +5,10 @@ import { Text } from './Text';
 
 const MOST_SHOWN = 99;
 
+export function badgeText(count: number): string {
+  return count > MOST_SHOWN ? `${MOST_SHOWN}+` : String(count);
+}
+
 export function Badge({ count }: { count: number }) {
   const styles = useStyles();
   if (count === 0) return null;
@@ -12,7 +16,7 @@ export function Badge({ count }: { count: number }) {
   return (
     <View style={styles.badge}>
       <Text variant="captionStrong" tone="onAction">
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {badgeText(count)}
       </Text>
     </View>
   );

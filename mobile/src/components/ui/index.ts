@@ -1,5 +1,5 @@
 export { Avatar, useAvatarColors } from './Avatar';
-export { Badge } from './Badge';
+export { Badge, badgeText } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Chip } from './Chip';

@@ -2,6 +2,7 @@
 import type {
   Author,
   Decision,
+  DeviceToken,
   Geohash,
   Language,
   Me,
@@ -97,6 +98,27 @@ export interface Tables {
   };
 
   votes: { messageId: string; userId: string; value: 1 | -1; createdAt: Date };
+
+  favorites: {
+    id: Generated<string>;
+    userId: string;
+    geohash: Geohash;
+    precision: Generated<Precision>;
+    label: Generated<string>;
+    notify: Generated<boolean>;
+    lastReadSeq: number;
+    lastReadAt: Date;
+    createdAt: Date;
+  };
+
+  lastAreas: { userId: string; geohash: Geohash };
+
+  /** A view: favourites whose bell is on, and last areas. */
+  followers: { userId: string; geohash: Geohash };
+
+  deviceTokens: DeviceToken & { userId: string; sessionId: string; updatedAt: Date };
+
+  pushThrottle: { key: string; quietUntil: Date; claimedBy: string | null };
 
   blocks: { blockerId: string; blockedId: string; createdAt: Date };
 

@@ -5,6 +5,8 @@ import { messages } from './003-messages';
 import { safety } from './004-safety';
 import { images } from './005-images';
 import { activity } from './006-activity';
+import { favorites } from './007-favorites';
+import { notifications } from './008-notifications';
 
 const step = (statements: RawBuilder<unknown>): Migration => ({
   async up(db) {
@@ -18,4 +20,6 @@ export const migrations: Record<string, Migration> = {
   '004-safety': step(safety),
   '005-images': step(images),
   '006-activity': step(activity),
+  '007-favorites': step(favorites),
+  '008-notifications': step(notifications),
 };

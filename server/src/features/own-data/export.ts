@@ -1,6 +1,8 @@
 // Everything that is kept about a member, for that member.
 import type { Core } from '../../core/core';
 import type { Database } from '../../core/database/connect';
+import { readFavorites } from '../favorites/reading';
+import { readLastArea } from '../notifications/last-area';
 import { listBlocks } from '../safety/blocks';
 import { readMe } from '../users/me';
 import { selectOwnPosts, toOwnPost } from './own-posts';
@@ -11,6 +13,8 @@ export async function exportAccount({ db, clock }: Core, userId: string) {
     account: await readMe(db, userId),
     messages: (await selectOwnPosts(db, userId).execute()).map(toOwnPost),
     blocks: await listBlocks(db, userId),
+    favorites: await readFavorites(db, userId),
+    lastArea: await readLastArea(db, userId),
     ...(await readReactions(db, userId)),
     ...(await readDevices(db, userId)),
   };
@@ -40,6 +44,11 @@ async function readDevices(db: Database, userId: string) {
     sessions: await db
       .selectFrom('sessions')
       .select('lastUsedAt')
+      .where('userId', '=', userId)
+      .execute(),
+    deviceTokens: await db
+      .selectFrom('deviceTokens')
+      .select(['token', 'platform', 'updatedAt'])
       .where('userId', '=', userId)
       .execute(),
   };

@@ -5,6 +5,7 @@ import type { Core } from '../../core/core';
 import type { Database } from '../../core/database/connect';
 import type { Caller } from '../../core/http/access';
 import { claimProfilePhoto } from '../images/profile-photo';
+import { forgetLastArea, rememberLastArea } from '../notifications/last-area';
 import { isReservedName } from './reserved-names';
 
 export async function readMe(db: Database, userId: string): Promise<Me> {
@@ -20,7 +21,11 @@ export async function readMe(db: Database, userId: string): Promise<Me> {
   return { ...me, createdAt: me.createdAt.toISOString() };
 }
 
-export async function changeMe(core: Core, caller: Caller, changes: MeChanges): Promise<void> {
+export async function changeMe(
+  core: Core,
+  caller: Caller,
+  { lastArea, ...changes }: MeChanges,
+): Promise<void> {
   const { userId } = caller;
   const { username, bio, photoUrl } = changes;
   const othersWillSee = [username, bio, photoUrl].some((field) => field !== undefined);
@@ -39,6 +44,8 @@ export async function changeMe(core: Core, caller: Caller, changes: MeChanges): 
         .where('id', '=', userId)
         .where('deletedAt', 'is', null)
         .execute();
+      if (changes.notifyCurrentArea === false) await forgetLastArea(tx, userId);
+      if (changes.notifyCurrentArea && lastArea) await rememberLastArea(tx, userId, lastArea);
     })
     .catch((failure: unknown) => {
       const taken = failure instanceof DatabaseError && failure.constraint === 'users_username';

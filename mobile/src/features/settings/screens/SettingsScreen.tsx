@@ -9,6 +9,7 @@ import { OfflineBanner } from '../../../components/OfflineBanner';
 import { ListGroup, ListRow, Screen, TopBar } from '../../../components/ui';
 import { useMe } from '../../../core/session';
 import { space } from '../../../core/theme';
+import { NotificationToggles } from '../../notifications';
 import { useBlockedIds } from '../../safety';
 import { AppearanceGroup } from '../components/AppearanceGroup';
 import { DeleteAccountRow } from '../components/DeleteAccountRow';
@@ -33,6 +34,7 @@ export function SettingsScreen() {
       <OwnProfileLink me={me} onPress={() => navigation.navigate('EditProfile')} />
       {me.moderator && <ModerationGroup />}
       <AppearanceGroup />
+      <NotificationToggles />
       <ListGroup title={t('settings.groups.privacy')}>
         <ListRow
           chevron

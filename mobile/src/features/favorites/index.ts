@@ -1,0 +1,5 @@
+export { FavoriteStar } from './components/FavoriteStar';
+export { useFavorites } from './hooks/useFavorites';
+export { useFavoritesTab } from './hooks/useFavoritesTab';
+export { useMarkRead } from './hooks/useMarkRead';
+export { FavoritesScreen } from './screens/FavoritesScreen';

@@ -1,0 +1,57 @@
+// The newest message shown in each room, on its way to the server. A busy room costs one call
+// every few seconds, and a room that is no favourite costs none.
+import { SECOND, type Favorite, type Geohash } from '@hereabouts/common';
+import { perSession } from '../../../core/session';
+import { changeFavorite, FAVORITES_KEY } from '../../../services/favorites';
+
+const PAUSE = 10 * SECOND;
+
+export const readMarks = perSession(({ api, queries }) => {
+  const shown = new Map<Geohash, number>();
+  let pause: ReturnType<typeof setTimeout> | undefined;
+
+  const isBehind = ({ geohash, lastReadSeq }: Favorite) => (shown.get(geohash) ?? 0) > lastReadSeq;
+
+  /** A mark that cannot be sent stays, and goes with the next fetch of the list. */
+  async function advance(favorite: Favorite): Promise<Favorite> {
+    if (!isBehind(favorite)) return favorite;
+    const lastReadSeq = shown.get(favorite.geohash);
+    return changeFavorite(api, favorite.id, { lastReadSeq }).catch(() => favorite);
+  }
+
+  function record({ id, lastReadSeq, unreadCount }: Favorite) {
+    queries.setQueryData<Favorite[]>(FAVORITES_KEY, (list) =>
+      list?.map((known) =>
+        known.id === id && known.lastReadSeq < lastReadSeq
+          ? { ...known, lastReadSeq, unreadCount }
+          : known,
+      ),
+    );
+  }
+
+  /** Says whether there was anything to send. */
+  function send(): boolean {
+    const behind = queries.getQueryData<Favorite[]>(FAVORITES_KEY)?.filter(isBehind) ?? [];
+    for (const favorite of behind) void advance(favorite).then(record);
+    return behind.length > 0;
+  }
+
+  function flush() {
+    clearTimeout(pause);
+    pause = undefined;
+    send();
+  }
+
+  return {
+    flush,
+
+    note(geohash: Geohash, seq: number): void {
+      if (seq <= (shown.get(geohash) ?? 0)) return;
+      shown.set(geohash, seq);
+      if (pause === undefined && send()) pause = setTimeout(flush, PAUSE);
+    },
+
+    /** Brings a list fresh from the server up to what this phone has shown. */
+    applyTo: (favorites: Favorite[]) => Promise.all(favorites.map(advance)),
+  };
+});
