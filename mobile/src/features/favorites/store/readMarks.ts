@@ -15,8 +15,12 @@ export const readMarks = perSession(({ api, queries }) => {
   /** A mark that cannot be sent stays, and goes with the next fetch of the list. */
   async function advance(favorite: Favorite): Promise<Favorite> {
     if (!isBehind(favorite)) return favorite;
-    const lastReadSeq = shown.get(favorite.geohash);
-    return changeFavorite(api, favorite.id, { lastReadSeq }).catch(() => favorite);
+    const { id, geohash } = favorite;
+    const lastReadSeq = shown.get(geohash);
+    const saved = await changeFavorite(api, id, { lastReadSeq }).catch(() => null);
+    // A server restored from a backup stops short of the mark, and is right.
+    if (saved && shown.get(geohash) === lastReadSeq) shown.set(geohash, saved.lastReadSeq);
+    return saved ?? favorite;
   }
 
   function record({ id, lastReadSeq, unreadCount }: Favorite) {
