@@ -8,6 +8,7 @@ import { Text, Touchable } from '../../../components/ui';
 import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../../../core/theme';
 import { useFormat } from '../../../i18n';
 import { AreaTitle, RangeChips, useOwnCell } from '../../area';
+import { FavoriteStar } from '../../favorites';
 import { AreaSheet } from '../../map';
 import { WeatherChip } from '../../weather';
 import { useVisitStatus } from '../hooks/useChat';
@@ -35,6 +36,7 @@ export function AreaBar({ area }: { area: Area }) {
           <Presence area={area} />
         </Touchable>
         <WeatherChip area={area} />
+        <FavoriteStar area={area} />
       </View>
       <RangeChips />
       <AreaSheet area={area} open={sheetOpen} onClose={() => setSheetOpen(false)} />

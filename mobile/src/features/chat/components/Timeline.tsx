@@ -6,6 +6,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../../core/network';
 import { useMe } from '../../../core/session';
+import { useMarkRead } from '../../favorites';
 import { useChat } from '../hooks/useChat';
 import { useGoToOriginal } from '../hooks/useGoToOriginal';
 import { useNow } from '../hooks/useNow';
@@ -43,6 +44,11 @@ export function Timeline({ area, log, unsent, looking, onShowActions }: Props) {
   const { goToOriginal, seeking, litId } = useGoToOriginal(list, area.geohash, place.hold);
   const taps = useRowTaps({ showActions: onShowActions, showOriginal: goToOriginal });
   const older = useMutation({ mutationFn: () => openRoom.loadOlder() });
+
+  const markRead = useMarkRead(area);
+  useEffect(() => {
+    if (looking && place.seenSeq > 0) markRead(place.seenSeq);
+  }, [looking, markRead, place.seenSeq]);
 
   const renderRow = useCallback(
     ({ item }: { item: Row }) => {
