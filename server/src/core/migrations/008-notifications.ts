@@ -24,13 +24,13 @@ const tables = sql`
 
 // Each quiet_until here is a copy of the throttle's, by which an index skips throttled followers.
 const followers = sql`
-  alter table favorites add quiet_until timestamptz not null default '-infinity';
+  alter table favorites add quiet_until timestamptz not null default 'epoch';
   create index on favorites (geohash, quiet_until) where notify;
 
   create table last_areas (
     user_id uuid primary key references users on delete cascade,
     geohash area_code not null,
-    quiet_until timestamptz not null default '-infinity'
+    quiet_until timestamptz not null default 'epoch'
   );
   create index on last_areas (geohash, quiet_until);
 
