@@ -23,7 +23,7 @@ export async function createDevServer(
     clock,
     log,
     corsOrigins: appOrigins,
-    redirectUris: [APP_REDIRECT_URI, ...appOrigins.map((origin) => origin + RETURN_PATH)],
+    redirectUris: [APP_REDIRECT_URI, ...appOrigins.flatMap(returnAddresses)],
   });
 
   await server.http.register(
@@ -36,6 +36,11 @@ export async function createDevServer(
     { prefix: '/dev' },
   );
   return server;
+}
+
+/** A browser's, and Expo Go's. */
+function returnAddresses(origin: string): string[] {
+  return [origin + RETURN_PATH, `exp://${new URL(origin).host}/--/auth`];
 }
 
 // The inbox opens every account. Other sites are kept out, also one whose name points here.

@@ -5,7 +5,9 @@ import { UNREACHABLE, type ConsoleWatch } from './console';
 import { HOME, type Member } from './members';
 import type { TestServer } from './server';
 
-export const SCREEN = { width: 390, height: 844 };
+const SCREEN = { width: 390, height: 844 };
+// The status bar and the home bar.
+const SYSTEM_BARS = { top: 47, bottom: 24 };
 
 type Place = string | { latitude: number; longitude: number; accuracy?: number };
 
@@ -50,9 +52,11 @@ export async function openPhone(
   await moveTo(at);
 
   const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BARS });
   await page.addInitScript(install, {
     'dev/server': server.url,
-    ...(!devPanel && { 'dev/panel': 'hidden' }),
+    ...(!devPanel && { 'dev/panel': 'hidden', 'dev/position': 'device' }),
     ...(member && { 'keychain/token': member.token, 'signed-in': 'true' }),
   });
   await before?.(page);

@@ -46,10 +46,16 @@ export async function ensureDatabase(name: string): Promise<string> {
   return url.href;
 }
 
+export function dropDatabase(name: string): Promise<void> {
+  return administer((client) =>
+    client.query(`drop database if exists ${escapeIdentifier(name)} with (force)`),
+  );
+}
+
 export async function createScratchDatabase(): Promise<{ url: string; drop: () => Promise<void> }> {
   const name = `hereabouts_scratch_${randomBytes(6).toString('hex')}`;
   return {
     url: await ensureDatabase(name),
-    drop: () => administer((client) => client.query(`drop database ${name} with (force)`)),
+    drop: () => dropDatabase(name),
   };
 }

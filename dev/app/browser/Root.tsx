@@ -1,9 +1,16 @@
 // The dev app in a browser.
-import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { RETURN_PATH } from '../../ports';
-import { DevApp } from '../DevApp';
-import { adapters } from './adapters';
+import { ThemeProvider } from '@hereabouts/mobile/src/core/theme';
 import { i18n } from '@hereabouts/mobile/src/i18n';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { useWindowDimensions } from 'react-native';
+import { RETURN_PATH } from '../../ports';
+import { Launch } from '../Launch';
+import { TuckedPanel } from '../panel/TuckedPanel';
+import { adapters } from './adapters';
+import { Desk } from './Desk';
+
+const DESK_WIDTH = 900;
+const appAlone = window.parent !== window || sessionStorage.getItem('dev/panel') === 'hidden';
 
 maybeCompleteAuthSession();
 
@@ -11,6 +18,20 @@ maybeCompleteAuthSession();
 Object.assign(window, { showInLanguage: (language: string) => i18n.changeLanguage(language) });
 
 export function Root() {
+  const { width } = useWindowDimensions();
   if (location.pathname === RETURN_PATH) return null;
-  return <DevApp adapters={adapters} />;
+  if (appAlone) return <Launch adapters={adapters} />;
+
+  return (
+    <ThemeProvider choice="system">
+      {width >= DESK_WIDTH ? (
+        <Desk />
+      ) : (
+        <>
+          <Launch adapters={adapters} />
+          <TuckedPanel adapters={adapters} />
+        </>
+      )}
+    </ThemeProvider>
+  );
 }

@@ -1,13 +1,14 @@
 // What the app is handed in a browser.
 import { BlankGrid } from '@hereabouts/mobile/src/features/map';
 import type { Adapters } from '@hereabouts/mobile/src/services/adapters';
-import { createLocator } from '@hereabouts/mobile/src/services/location';
 import { multipartUpload } from '@hereabouts/mobile/src/services/photos/upload';
 import { createSocketRealtime } from '@hereabouts/mobile/src/services/socketRealtime';
 import { showToast } from '@hereabouts/mobile/src/components/ui';
 import { RETURN_PATH, SERVER_PORT } from '../../ports';
 import { blobAt, tabPhotoFiles } from './photoFiles';
 import { createLocalGateway } from '../push/localGateway';
+import { createDevLocator } from '../position';
+import { downloadJsonFile } from './download';
 import { tabStorage, tabTokenStore } from './tabStorage';
 import { pageLinks } from './links';
 
@@ -20,7 +21,7 @@ export const adapters: Adapters = {
   redirectUri: location.origin + RETURN_PATH,
   tokenStore: tabTokenStore,
   storage: tabStorage,
-  locate: createLocator(),
+  locate: createDevLocator(tabStorage),
   createRealtime: createSocketRealtime,
   photoFiles: tabPhotoFiles,
   uploadMedia: multipartUpload(blobAt),
@@ -28,5 +29,6 @@ export const adapters: Adapters = {
   links: pageLinks,
   push: createLocalGateway(serverUrl, tabStorage),
   openSettings: () => showToast({ text: 'On a phone, this opens the system settings.' }),
+  shareJsonFile: downloadJsonFile,
   reportCrash: console.error,
 };

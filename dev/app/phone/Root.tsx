@@ -1,7 +1,14 @@
 // The dev app on a phone.
-import { DevApp } from '../DevApp';
+import { ThemeProvider } from '@hereabouts/mobile/src/core/theme';
+import { Launch } from '../Launch';
+import { TuckedPanel } from '../panel/TuckedPanel';
 import { adapters } from './adapters';
 
 export function Root() {
-  return <DevApp adapters={adapters} />;
+  return (
+    <ThemeProvider choice="system">
+      <Launch adapters={adapters} />
+      <TuckedPanel adapters={adapters} />
+    </ThemeProvider>
+  );
 }
