@@ -1,4 +1,5 @@
 // Every route and socket event: a valid call to it, and what each kind of caller is answered.
+import { sealArea } from '../../src/features/notifications/push-ids';
 import { suspend } from '../../src/features/safety/suspensions';
 import { testCard, uploadForm } from '../support/pictures';
 import type { TestServer } from '../support/server';
@@ -31,6 +32,10 @@ export function accessTable(server: TestServer) {
   const address = () => `${crypto.randomUUID()}@example.org`;
   const neighbour = async () => (await server.member()).id;
   const message = async () => (await server.messaging.post(await neighbour(), draft())).id;
+
+  const favorite = async () =>
+    (await (await server.member()).post('/favorites', area(ROOM))).body.id;
+  const push = async () => sealArea(server.core.settings.SECRET, await neighbour(), ROOM, 'a post');
 
   async function reportedMessage() {
     const id = await message();
@@ -99,6 +104,17 @@ export function accessTable(server: TestServer) {
     'GET /images/:name': [ANY_SESSION, async () => ({ param: await postedImage() })],
     'GET /activity': [MEMBERS, () => ({ query: 'precision=6&parents=u33d9' })],
     'GET /weather': [MEMBERS, () => ({ query: `geohash=${ROOM}` })],
+
+    'GET /favorites': [MEMBERS],
+    'POST /favorites': [MEMBERS, () => ({ body: area(ROOM) })],
+    'PATCH /favorites/:id': [
+      ownerOnly('not_found'),
+      async () => ({ param: await favorite(), body: { label: 'Mine' } }),
+    ],
+    // Someone else's counts as already gone.
+    'DELETE /favorites/:id': [MEMBERS, async () => ({ param: await favorite() })],
+    'POST /device-tokens': [MEMBERS, () => ({ body: { token: 'a-phone', platform: 'ios' } })],
+    'GET /notifications/:id': [ownerOnly('not_found'), async () => ({ param: await push() })],
 
     'GET /blocks': [MEMBERS],
     'PUT /blocks/:userId': [MEMBERS, async () => ({ param: await neighbour() })],

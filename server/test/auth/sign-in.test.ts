@@ -129,7 +129,7 @@ test('no address, IP, code or token is stored or logged, and what has expired is
   await submit(server, (await openSignIn(server)).page, { email: 'secret.person@example.org' });
 
   const kept = (await dumpDatabase(server.db)) + server.logLines.join();
-  for (const secret of ['secret.person', '127.0.0.1', `>${lastCode(server)}<`, grant, token]) {
+  for (const secret of ['secret.person', '127.0.0.1', `"${lastCode(server)}"`, grant, token]) {
     expect(kept).not.toContain(secret);
   }
 

@@ -64,7 +64,7 @@ test('the messages go too, when asked', async () => {
   await ben.delete('/me?deleteMessages=true');
   await server.runJobs();
 
-  expect(await foundInDatabase([...ben.traces, ben.post.text])).toEqual([]);
+  expect(await foundInDatabase([...ben.traces, ben.post.text, ben.post.imageUrl])).toEqual([]);
   expect(await shown(ben.post)).toMatchObject({ status: 'deleted' });
 });
 

@@ -3,10 +3,12 @@ import { sql } from 'kysely';
 import type { Database } from '../../src/core/database/connect';
 
 export async function dumpDatabase(db: Database): Promise<string> {
-  const { rows } = await sql<{ contents: string }>`
-    select tablename || query_to_xml(format('table %I.%I', schemaname, tablename), false, true, '')::text as contents
-    from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')
-  `.execute(db);
-  return rows.map(({ contents }) => contents).join('\n');
+  const lines: string[] = [];
+  for (const { schema, name } of await db.introspection.getTables()) {
+    const { rows } = await sql<{ json: string }>`
+      select to_json(stored)::text as json from ${sql.id(schema, name)} as stored
+    `.execute(db);
+    lines.push(...rows.map(({ json }) => `${name} ${json}`));
+  }
+  return lines.join('\n');
 }

@@ -3,8 +3,7 @@ import { geohashSchema, HOUR, ownPostsSchema, postedAreasSchema } from '@hereabo
 import { z } from 'zod';
 import type { Core } from '../../core/core';
 import type { Http } from '../../core/http/http';
-import { exportAccount } from './export';
-import { exportSchema } from './export-schema';
+import { exportAccount, exportSchema } from './export';
 import { postCursorSchema, readOwnPosts, readPostedAreas } from './own-posts';
 import { deletePosts } from './withdrawal';
 
