@@ -1,5 +1,6 @@
 // The operator's commands. They need only DATABASE_URL, and work while the server runs.
 import { connect, type Database } from './core/database/connect';
+import { renewEpoch } from './core/database/installation';
 import { createLog } from './core/logging';
 import { StartupError } from './core/settings';
 import { listModerators, setModerator } from './features/safety/moderators';
@@ -7,7 +8,8 @@ import { listModerators, setModerator } from './features/safety/moderators';
 const USAGE = `Usage:
   moderator add <username>      Let a member review reports
   moderator remove <username>   Take that away
-  moderator list                Name the moderators`;
+  moderator list                Name the moderators
+  epoch renew                   After a restore: make every phone read its rooms afresh`;
 
 /** Returns what to print. */
 type Command = (db: Database) => Promise<string>;
@@ -21,6 +23,12 @@ function parseCommand([topic, verb, name, ...extra]: string[]): Command {
       const found = await setModerator(db, name, verb === 'add');
       if (!found) throw new StartupError(`No member is called ${name}.`);
       return `${name} is ${verb === 'add' ? 'now' : 'no longer'} a moderator.`;
+    };
+  }
+  if (topic === 'epoch' && verb === 'renew' && !name) {
+    return async (db) => {
+      await renewEpoch(db);
+      return 'Every phone will read its rooms afresh.';
     };
   }
   throw new StartupError(USAGE);

@@ -6,6 +6,7 @@ import { connect, type Database } from './database/connect';
 import { checkSecret } from './database/installation';
 import { migrate } from './database/migrate';
 import { createJobs, releaseAbandonedJobs, type Jobs } from './jobs';
+import { preparedStatements, type Prepare } from './database/prepared';
 import type { Log } from './logging';
 import { createMetrics, type Metrics } from './metrics';
 import { createRateLimits, type DefineRateLimit } from './rate-limits';
@@ -18,6 +19,7 @@ export interface Core {
   clock: Clock;
   log: Log;
   db: Database;
+  prepare: Prepare;
   jobs: Jobs;
   /** Only where several processes share the work. */
   redis: Redis | undefined;
@@ -48,6 +50,7 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
     clock,
     log,
     db,
+    prepare: preparedStatements(pool),
     jobs,
     refuseBlockedWords,
     redis,

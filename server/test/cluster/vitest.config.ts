@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     name: 'cluster',
-    root: import.meta.dirname,
+    dir: import.meta.dirname,
     include: ['*.cluster.ts'],
     fileParallelism: false,
     testTimeout: 120_000,

@@ -1,5 +1,6 @@
 import { SECOND } from '@hereabouts/common';
 import { expect, test } from 'vitest';
+import { renewEpoch } from '../../src/core/database/installation';
 import { createMessaging } from '../../src/features/messages/messaging';
 import { serverForFile } from '../support/server';
 import { area, connect, freshRoom, joinRoom, postAs } from '../support/sockets';
@@ -72,4 +73,17 @@ test('a change of blocks reaches the blocker’s devices only', async () => {
 
   expect(own.events).toEqual([{ event: 'blocks:changed', args: [] }]);
   expect(other.events).toEqual([]);
+});
+
+test('a new epoch sends everyone in a room back to join it afresh', async () => {
+  const room = freshRoom();
+  const ana = await server.member();
+  const epoch = async () => (await ana.get(`/areas/${room}/changes?since=0`)).body.epoch;
+  const [device, before] = [await joinRoom(ana, room), await epoch()];
+
+  await renewEpoch(server.db);
+  server.clock.advance(2 * SECOND);
+
+  await expect.poll(() => device.socket.connected).toBe(false);
+  expect(await epoch()).not.toBe(before);
 });

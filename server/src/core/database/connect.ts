@@ -1,8 +1,9 @@
 // The connection pool. Columns are snake_case in SQL and camelCase in rows.
 import { SECOND } from '@hereabouts/common';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 import type { Log } from '../logging';
+import { camelCaseRows } from './prepared';
 import type { Tables } from './tables';
 
 /** The pool or a transaction. */
@@ -25,7 +26,7 @@ export function connect(connectionString: string, log: Log): { db: Database; poo
 
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [camelCaseRows],
   });
   return { db, pool };
 }

@@ -1,4 +1,5 @@
-// Ties a database to the SECRET that it was first used with.
+// What identifies a database: the SECRET that it was first used with, and its epoch.
+import { randomUUID } from 'node:crypto';
 import { keyedHash } from '../secrets';
 import { StartupError } from '../settings';
 import type { Database } from './connect';
@@ -20,4 +21,9 @@ export async function checkSecret(db: Database, secret: string): Promise<void> {
       'SECRET is not the one this database was created with. With another, nobody could reach their account.',
     );
   }
+}
+
+/** After a restore, revisions repeat. A new epoch tells phones to drop what they have cached. */
+export async function renewEpoch(db: Database): Promise<void> {
+  await db.updateTable('installation').set({ epoch: randomUUID() }).execute();
 }

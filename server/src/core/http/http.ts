@@ -2,7 +2,7 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { parseOrRefuse, Refusal, SECOND } from '@hereabouts/common';
-import fastify, { type FastifyReply } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z, type ZodType } from 'zod';
 import type { Core } from '../core';
@@ -16,6 +16,7 @@ export type Http = Awaited<ReturnType<typeof createHttp>>['http'];
 export async function createHttp({ settings, log, metrics }: Core, corsOrigins: string[]) {
   const http = fastify({
     bodyLimit: BODY_BYTES,
+    return503OnClosing: false,
     trustProxy: settings.TRUST_PROXY ?? false,
     // Fastify's own reply to a malformed path repeats the path.
     frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal('invalid_request')),
@@ -70,8 +71,24 @@ export async function createHttp({ settings, log, metrics }: Core, corsOrigins: 
     done();
   });
 
+  refuseWhileDraining(http);
+
   // Wrapped, because awaiting a Fastify instance unwraps it to a plainer type.
   return { http };
+}
+
+// Fastify's own refusal has another shape than ours.
+function refuseWhileDraining(http: FastifyInstance): void {
+  let draining = false;
+  http.addHook('preClose', (done) => {
+    draining = true;
+    // A connection that is answering now would otherwise idle for over a minute afterwards.
+    http.server.keepAliveTimeout = 1;
+    done();
+  });
+  http.addHook('onRequest', (_request, _reply, done) =>
+    done(draining ? new Refusal('unavailable') : undefined),
+  );
 }
 
 function refuse(reply: FastifyReply, refusal: Refusal): void {

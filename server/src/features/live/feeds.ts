@@ -5,8 +5,8 @@ import { sql } from 'kysely';
 import { coalesce } from '../../core/coalesce';
 import type { Core } from '../../core/core';
 import { readHead } from '../messages/reading';
-import { toMessage } from '../messages/to-message';
-import type { LiveServer } from './sockets';
+import { toMessage, type MessageRow } from '../messages/to-message';
+import { socketsOf, type LiveServer } from './sockets';
 
 const SWEEP_INTERVAL = 2 * SECOND;
 // A socket.io client closes the link on an event with more arguments.
@@ -16,14 +16,19 @@ const REST = { afterMs: 1, factor: 6, maxMs: 50 };
 
 interface Feed {
   followers: number;
+  epoch: string;
   cursor: number;
   wake: () => void;
 }
 
 export type Feeds = ReturnType<typeof createFeeds>;
 
-export function createFeeds({ db, clock, log, metrics, signals }: Core, io: LiveServer) {
+export function createFeeds({ db, clock, log, metrics, prepare, signals }: Core, io: LiveServer) {
   const feeds = new Map<Geohash, Feed>();
+  const readSince = prepare<MessageRow>(
+    'read since',
+    'select * from messages_since($1, $2, null, $3)',
+  );
 
   // A client's cursor moves with `message:new`, so that goes last: a cut link leaves no hole.
   function broadcast(geohash: Geohash, messages: Message[], cursor: number): void {
@@ -35,14 +40,7 @@ export function createFeeds({ db, clock, log, metrics, signals }: Core, io: Live
 
   async function deliver(geohash: Geohash, feed: Feed): Promise<void> {
     if (feed.followers === 0) return;
-    const rows = await db
-      .selectFrom('messageDetails')
-      .selectAll()
-      .where('geohash', '=', geohash)
-      .where('revision', '>', feed.cursor)
-      .orderBy('revision')
-      .limit(MAX_READ)
-      .execute();
+    const rows = await readSince(geohash, feed.cursor, MAX_READ);
     if (feeds.get(geohash) !== feed) return;
 
     const started = performance.now();
@@ -58,9 +56,10 @@ export function createFeeds({ db, clock, log, metrics, signals }: Core, io: Live
   }
 
   async function open(geohash: Geohash): Promise<Feed> {
-    const { revision } = await readHead(db, geohash);
+    const { epoch, revision } = await readHead(db, geohash);
     const feed: Feed = {
       followers: 0,
+      epoch,
       cursor: revision,
       wake: coalesce(log, () => deliver(geohash, feed)),
     };
@@ -69,14 +68,16 @@ export function createFeeds({ db, clock, log, metrics, signals }: Core, io: Live
 
   const sweep = coalesce(log, async () => {
     if (feeds.size === 0) return;
-    const heads = await db
-      .selectFrom('rooms')
-      .selectAll()
-      .where(sql<boolean>`geohash = any(${[...feeds.keys()]})`)
-      .execute();
-    for (const { geohash, revision } of heads) {
+    const { rows: heads } = await sql<{ geohash: Geohash; epoch: string; revision: number }>`
+      select geohash, (select epoch from installation), coalesce(revision, 0) as revision
+      from unnest(${[...feeds.keys()]}::text[]) as geohash left join rooms using (geohash)
+    `.execute(db);
+    for (const { geohash, epoch, revision } of heads) {
       const feed = feeds.get(geohash);
-      if (feed && revision > feed.cursor) feed.wake();
+      if (!feed) continue;
+      // After a restore the cursor means nothing. Clients come back by themselves, and catch up.
+      if (epoch !== feed.epoch) for (const { conn } of socketsOf(io, geohash)) conn.close(true);
+      else if (revision > feed.cursor) feed.wake();
     }
   });
   metrics.sample('rooms', 'Rooms with a socket in them', () => feeds.size);

@@ -16,7 +16,7 @@ export type LiveServer = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap
 export type LiveSocket = Socket<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>;
 
 /** Every socket is in the group named by its member's id, and in that of the room it visits. */
-export function socketsOf(io: LiveServer, userId: string): LiveSocket[] {
-  const ids = io.sockets.adapter.rooms.get(userId) ?? [];
+export function socketsOf(io: LiveServer, group: string): LiveSocket[] {
+  const ids = io.sockets.adapter.rooms.get(group) ?? [];
   return [...ids].flatMap((id) => io.sockets.sockets.get(id) ?? []);
 }

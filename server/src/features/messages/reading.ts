@@ -5,10 +5,11 @@ import {
   type Geohash,
   type HistoryPage,
   type Message,
+  type VoteValue,
 } from '@hereabouts/common';
-import { sql, type InferResult } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../core/database/connect';
-import { emptyQuote, toMessage } from './to-message';
+import { emptyQuote, toMessage, type MessageRow } from './to-message';
 
 /** Past this many changes, a fresh first page serves a phone better. */
 const MAX_CHANGES = 500;
@@ -24,15 +25,11 @@ export async function readHistory(
   before = Number.MAX_SAFE_INTEGER,
 ): Promise<HistoryPage> {
   const head = await readHead(db, reading.geohash);
-  const rows = await selectAsReader(db, reading)
-    .where('seq', '<', before)
-    .orderBy('seq', 'desc')
-    .limit(LIMITS.historyPage + 1)
-    .execute();
+  const found = await read(db, reading, 'messages_before', before, LIMITS.historyPage + 1);
 
-  const page = rows.slice(0, LIMITS.historyPage).reverse();
-  const oldest = rows.length > page.length ? page[0] : undefined;
-  return { ...head, messages: page.map(toReadersMessage), nextCursor: oldest?.seq ?? null };
+  const messages = found.slice(-LIMITS.historyPage);
+  const oldest = found.length > messages.length ? messages[0] : undefined;
+  return { ...head, messages, nextCursor: oldest?.seq ?? null };
 }
 
 export async function readChanges(db: Database, reading: Reading, since: number): Promise<Changes> {
@@ -40,13 +37,8 @@ export async function readChanges(db: Database, reading: Reading, since: number)
   if (since > head.revision) return { reset: true };
   if (since === head.revision) return { ...head, messages: [] };
 
-  const rows = await selectAsReader(db, reading)
-    .where('revision', '>', since)
-    .orderBy('revision')
-    .limit(MAX_CHANGES + 1)
-    .execute();
-  if (rows.length > MAX_CHANGES) return { reset: true };
-  return { ...head, messages: rows.sort((a, b) => a.seq - b.seq).map(toReadersMessage) };
+  const messages = await read(db, reading, 'messages_since', since, MAX_CHANGES + 1);
+  return messages.length > MAX_CHANGES ? { reset: true } : { ...head, messages };
 }
 
 /** Read this before the messages: a change in between is then sent twice, rather than never. */
@@ -61,31 +53,27 @@ export async function readHead(db: Database, geohash: Geohash) {
   return { epoch, revision: revision ?? 0 };
 }
 
-function selectAsReader(db: Database, { geohash, readerId }: Reading) {
-  const blocked = db.selectFrom('blocks').select('blockedId').where('blockerId', '=', readerId);
-  return db
-    .selectFrom('messageDetails as message')
-    .selectAll()
-    .select((eb) => [
-      eb
-        .selectFrom('votes')
-        .select('value')
-        .whereRef('messageId', '=', 'message.id')
-        .where('userId', '=', readerId)
-        .as('myVote'),
-      eb
-        .selectFrom('messages as quoted')
-        .select((quoted) => quoted('quoted.authorId', 'in', blocked).as('isBlocked'))
-        .whereRef('quoted.id', '=', 'message.replyToId')
-        .as('quotesBlocked'),
-    ])
-    .where('geohash', '=', geohash)
-    .where(sql<boolean>`(author_id in ${blocked}) is not true`);
-}
+async function read(
+  db: Database,
+  { geohash, readerId }: Reading,
+  walk: 'messages_before' | 'messages_since',
+  cursor: number,
+  amount: number,
+): Promise<Message[]> {
+  const { rows } = await sql<MessageRow & { myVote: VoteValue | null; quotesBlocked: boolean }>`
+    select
+      message.*,
+      (select value from votes where message_id = message.id and user_id = ${readerId}) as my_vote,
+      (message.quote #>> '{author,id}')::uuid
+        in (select blocked_id from blocks where blocker_id = ${readerId}) as quotes_blocked
+    from ${sql.id(walk)}(${geohash}, ${cursor}, ${readerId}, ${amount}) message
+    order by seq
+  `.execute(db);
 
-function toReadersMessage(row: InferResult<ReturnType<typeof selectAsReader>>[number]): Message {
-  const message = toMessage(row);
-  message.myVote = row.myVote ?? 0;
-  if (row.quotesBlocked) message.replyTo &&= emptyQuote(message.replyTo, 'blocked');
-  return message;
+  return rows.map((row) => {
+    const message = toMessage(row);
+    message.myVote = row.myVote ?? 0;
+    if (row.quotesBlocked) message.replyTo &&= emptyQuote(message.replyTo, 'blocked');
+    return message;
+  });
 }

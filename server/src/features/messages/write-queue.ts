@@ -1,6 +1,5 @@
 // One queue a room. Posts and votes that wait together commit together, in one statement.
 import { Refusal, type ErrorCode, type Geohash, type Message } from '@hereabouts/common';
-import { sql } from 'kysely';
 import type { Core } from '../../core/core';
 import { toMessage, type MessageRow } from './to-message';
 
@@ -28,16 +27,17 @@ type Answer = MessageRow & { outcome: 'written' | 'replayed' | ErrorCode };
 /** Resolves once the write is committed. */
 export type WriteToRoom = (geohash: Geohash, write: Write) => Promise<Written>;
 
-export function createWriteQueue({ db, clock, signals }: Core): WriteToRoom {
+export function createWriteQueue({ clock, prepare, signals }: Core): WriteToRoom {
   const queues = new Map<Geohash, Waiting[]>();
+  const writeBatch = prepare<Answer>(
+    'write to room',
+    'select outcome, (message).* from write_to_room($1, $2, $3, $4)',
+  );
 
   async function commit(geohash: Geohash, batch: Waiting[]): Promise<void> {
     const posts = batch.filter(({ kind }) => kind === 'post');
     const votes = batch.filter(({ kind }) => kind === 'vote');
-    const { rows } = await sql<Answer>`
-      select outcome, (message).*
-      from write_to_room(${geohash}, ${asJson(posts)}, ${asJson(votes)}, ${clock.now()})
-    `.execute(db);
+    const rows = await writeBatch(geohash, asJson(posts), asJson(votes), clock.now());
     signals.send('room:changed', { geohash });
 
     const asked = [...posts, ...votes];
