@@ -83,6 +83,7 @@ export const MessageRow = memo(function MessageRow({ message, now, online, lit, 
                   spans={spans}
                   own={own}
                   onPressLink={taps.openLink}
+                  onUnfold={taps.unfold}
                   onLongPress={showActions}
                 />
               </Bubble>

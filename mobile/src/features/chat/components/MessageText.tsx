@@ -14,10 +14,11 @@ interface Props {
   spans: Span[];
   own: boolean;
   onPressLink?: (href: string) => void;
+  onUnfold?: () => void;
   onLongPress?: () => void;
 }
 
-export function MessageText({ spans, own, onPressLink, onLongPress }: Props) {
+export function MessageText({ spans, own, onPressLink, onUnfold, onLongPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -62,7 +63,10 @@ export function MessageText({ spans, own, onPressLink, onLongPress }: Props) {
       </Text>
       {fold !== 'none' && (
         <Touchable
-          onPress={() => setFold(fold === 'open' ? 'closed' : 'open')}
+          onPress={() => {
+            if (fold === 'closed') onUnfold?.();
+            setFold(fold === 'open' ? 'closed' : 'open');
+          }}
           style={styles.toggle}
         >
           <Text variant="secondaryStrong" tone={own ? 'onAction' : 'accent'}>

@@ -1,8 +1,8 @@
 // The list of messages, newest at the bottom.
 import type { Area } from '@hereabouts/common';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../../core/network';
 import { useMe } from '../../../core/session';
@@ -37,18 +37,21 @@ export function Timeline({ area, log, unsent, looking, onShowActions }: Props) {
   const me = useMe();
   const now = useNow();
   const online = useConnection() === 'online';
-  const list = useRef<FlashListRef<Row>>(null);
   const rows = useMemo(() => rowsOf(log, unsent), [log, unsent]);
 
-  const place = useReadingPlace(list, log?.messages.at(-1)?.seq ?? 0);
-  const { goToOriginal, seeking, litId } = useGoToOriginal(list, area.geohash, place.hold);
-  const taps = useRowTaps({ showActions: onShowActions, showOriginal: goToOriginal });
+  const { follower, following, seenSeq, onViewableItemsChanged } = useReadingPlace(log);
+  const { attach, hold, goToRow, goToNewest, listProps } = follower;
+  const { goToOriginal, seeking, litId } = useGoToOriginal(area.geohash, goToRow);
+  const taps = useRowTaps({ showActions: onShowActions, showOriginal: goToOriginal, unfold: hold });
   const older = useMutation({ mutationFn: () => openRoom.loadOlder() });
+
+  const readerAt = following && !seeking ? null : seenSeq;
+  useEffect(() => openRoom.placeReader(readerAt), [openRoom, readerAt]);
 
   const markRead = useMarkRead(area);
   useEffect(() => {
-    if (looking && place.seenSeq > 0) markRead(place.seenSeq);
-  }, [looking, markRead, place.seenSeq]);
+    if (looking && seenSeq > 0) markRead(seenSeq);
+  }, [looking, markRead, seenSeq]);
 
   const renderRow = useCallback(
     ({ item }: { item: Row }) => {
@@ -69,9 +72,9 @@ export function Timeline({ area, log, unsent, looking, onShowActions }: Props) {
 
   return (
     <View style={styles.fill}>
-      <Arrivals after={place.seenSeq}>
+      <Arrivals after={seenSeq}>
         <FlashList
-          ref={list}
+          ref={attach}
           testID="timeline"
           data={rows}
           renderItem={renderRow}
@@ -89,14 +92,15 @@ export function Timeline({ area, log, unsent, looking, onShowActions }: Props) {
               onLoad={() => older.mutate()}
             />
           }
-          {...place.listProps}
+          onViewableItemsChanged={onViewableItemsChanged}
+          {...listProps}
         />
       </Arrivals>
-      {(!place.following || seeking) && (
+      {readerAt !== null && (
         <JumpToLatest
-          unseen={unseenCount(log, place.seenSeq, me.id)}
+          unseen={unseenCount(log, seenSeq, me.id)}
           busy={seeking}
-          onPress={place.goToNewest}
+          onPress={goToNewest}
         />
       )}
     </View>

@@ -1,54 +1,42 @@
 // Scrolls to a quoted message, after loading the pages in between, and lights it up for a moment.
 import { SECOND, type Geohash } from '@hereabouts/common';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type RefObject } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFailure, showToast } from '../../../components/ui';
-import type { Row } from '../rules/rows';
 import { findMessage, type MessageRef } from '../sync/roomLog';
 import { useChat } from './useChat';
 
 const MOST_PAGES = 40;
 const LIT_FOR = 2 * SECOND;
 
-export function useGoToOriginal(
-  list: RefObject<FlashListRef<Row> | null>,
-  geohash: Geohash,
-  onLeaveNewest: () => void,
-) {
+export function useGoToOriginal(geohash: Geohash, goToRow: (key: string) => Promise<void>) {
   const { t } = useTranslation();
   const { rooms, openRoom } = useChat();
+  const stillOpen = () => openRoom.status.getState().geohash === geohash;
 
-  const {
-    mutate,
-    reset,
-    isPending,
-    data: litId,
-  } = useMutation({
+  const search = useMutation({
     mutationFn: async (original: MessageRef) => {
       const isBelowWindow = () => original.seq < (rooms.read(geohash)?.floor ?? 0);
-      for (let page = 0; page < MOST_PAGES && isBelowWindow() && list.current; page++) {
-        // Otherwise the window is trimmed as fast as it grows.
-        onLeaveNewest();
+      for (let page = 0; page < MOST_PAGES && isBelowWindow() && stillOpen(); page++) {
         await openRoom.loadOlder();
       }
-      return findMessage(rooms.read(geohash), original)?.id;
+      return { id: findMessage(rooms.read(geohash), original)?.id };
     },
-    onSuccess: (id) => {
-      if (!id && list.current) showToast({ text: t('chat.quote.tooFar') });
+    onSettled: (found, failure) => {
+      if (!stillOpen()) return;
+      if (failure) showFailure(failure);
+      else if (!found?.id) showToast({ text: t('chat.quote.tooFar') });
     },
-    onError: showFailure,
   });
 
+  const { data: found, reset } = search;
   useEffect(() => {
-    const index = list.current?.props.data?.findIndex(({ key }) => key === litId) ?? -1;
-    if (index < 0) return;
-    onLeaveNewest();
-    void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+    if (!found?.id) return;
+    void goToRow(found.id);
     const timer = setTimeout(reset, LIT_FOR);
     return () => clearTimeout(timer);
-  }, [list, litId, onLeaveNewest, reset]);
+  }, [found, goToRow, reset]);
 
-  return { goToOriginal: mutate, seeking: isPending, litId };
+  return { goToOriginal: search.mutate, seeking: search.isPending, litId: found?.id };
 }

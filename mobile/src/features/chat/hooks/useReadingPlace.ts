@@ -1,69 +1,49 @@
 // Where the reader is. At the newest message the list follows what arrives; above it, it holds still.
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import type { FlashListProps } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
+import { createFollower } from '../rules/follower';
 import type { Row } from '../rules/rows';
+import type { RoomLog } from '../sync/roomLog';
 import { useChat } from './useChat';
 
-const NEAR_END = 12;
-
-export function useReadingPlace(list: RefObject<FlashListRef<Row> | null>, newestSeq: number) {
-  const { openRoom, outbox } = useChat();
+export function useReadingPlace(log: RoomLog | null) {
+  const newestSeq = log?.messages.at(-1)?.seq ?? 0;
+  const { outbox } = useChat();
   const [following, setFollowing] = useState(true);
-  /** The newest message that has been on screen. */
+  const [follower] = useState(() => createFollower(setFollowing));
   const [seenSeq, setSeenSeq] = useState(newestSeq);
-  // The list's events come faster than renders, so they keep their own copy.
-  const scroll = useRef({ following: true, offset: 0, height: 0 });
-
   if (following && seenSeq !== newestSeq) setSeenSeq(newestSeq);
-  const heldAt = following ? null : seenSeq;
-  useEffect(() => openRoom.placeReader(heldAt), [openRoom, heldAt]);
 
-  const follow = useCallback((wanted: boolean) => {
-    scroll.current.following = wanted;
-    setFollowing(wanted);
-  }, []);
-
-  // The list's own way of following judges by distance, and so lets go in a burst of messages.
-  const stayAtEnd = useCallback(() => {
-    if (scroll.current.following)
-      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }, [list]);
-
-  const hold = useCallback(() => follow(false), [follow]);
-  const goToNewest = useCallback(() => {
-    follow(true);
-    stayAtEnd();
-  }, [follow, stayAtEnd]);
+  // After a long gap the window is replaced, and the reader's place is no longer in it.
+  const placeIsGone = seenSeq < (log?.floor ?? 0);
+  useEffect(() => {
+    if (placeIsGone) follower.goToNewest();
+  }, [placeIsGone, follower]);
 
   // Whoever sends a message wants to see it.
   useEffect(
     () =>
       outbox.store.subscribe((after, before) => {
-        if (after.unsent.length > before.unsent.length) goToNewest();
+        if (after.unsent.length > before.unsent.length) follower.goToNewest();
       }),
-    [outbox, goToNewest],
+    [outbox, follower],
   );
 
-  const listProps = {
-    onLayout: stayAtEnd,
-    onContentSizeChange: stayAtEnd,
+  const onViewableItemsChanged: FlashListProps<Row>['onViewableItemsChanged'] = ({
+    viewableItems,
+  }) => {
+    // The list reports after a delay, by when a row may have left it.
+    const seqs = viewableItems.map(({ item }: { item?: Row }) =>
+      item?.kind === 'message' ? item.message.seq : 0,
+    );
+    setSeenSeq((seen) => Math.max(seen, ...seqs));
+  };
 
-    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      const [offset, height] = [contentOffset.y, contentSize.height];
-      // Rows that leave also lower the offset, but they take their height with them.
-      const scrolledUp = offset < scroll.current.offset && height >= scroll.current.height;
-      Object.assign(scroll.current, { offset, height });
-      if (height - offset - layoutMeasurement.height <= NEAR_END) follow(true);
-      else if (scrolledUp) follow(false);
-    },
-
-    onViewableItemsChanged({ viewableItems }) {
-      const seqs = viewableItems.map(({ item }) =>
-        item.kind === 'message' ? item.message.seq : 0,
-      );
-      setSeenSeq((seen) => Math.max(seen, ...seqs));
-    },
-  } satisfies Partial<FlashListProps<Row>>;
-
-  return { following, seenSeq, listProps, hold, goToNewest };
+  return {
+    follower,
+    following,
+    /** The newest message that has been on screen. */
+    seenSeq,
+    onViewableItemsChanged,
+  };
 }

@@ -15,12 +15,15 @@ export interface RowTaps {
   showPhoto: (message: Message) => void;
   showProfile: (userId: string) => void;
   openLink: (href: string) => void;
+  /** A folded text opens downwards, so the list must stop following its end. */
+  unfold: () => void;
 }
 
 export function useRowTaps({
   showActions,
   showOriginal,
-}: Pick<RowTaps, 'showActions' | 'showOriginal'>): RowTaps {
+  unfold,
+}: Pick<RowTaps, 'showActions' | 'showOriginal' | 'unfold'>): RowTaps {
   const navigation = useNavigation();
   const { votes } = useChat();
 
@@ -28,6 +31,7 @@ export function useRowTaps({
     () => ({
       showActions,
       showOriginal,
+      unfold,
       showPhoto({ imageUrl, imageWidth: width, imageHeight: height, imageAlt: alt }) {
         if (imageUrl && width && height)
           navigation.navigate('PhotoViewer', { imageUrl, width, height, alt });
@@ -39,6 +43,6 @@ export function useRowTaps({
         void selectionAsync();
       },
     }),
-    [showActions, showOriginal, navigation, votes],
+    [showActions, showOriginal, unfold, navigation, votes],
   );
 }

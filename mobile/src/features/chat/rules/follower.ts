@@ -1,0 +1,63 @@
+// Keeps a list at its end until the reader scrolls up. The list's own way of following judges by
+// distance, and so lets go in a burst of messages.
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { Row } from './rows';
+
+const NEAR_END = 12;
+
+export function createFollower(onChange: (following: boolean) => void) {
+  let list: FlashListRef<Row> | null = null;
+  let following = true;
+  let travelling = false;
+  let last = { offset: 0, height: 0 };
+
+  function follow(wanted: boolean) {
+    following = wanted;
+    onChange(wanted);
+  }
+  function stayAtEnd() {
+    if (following) list?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+  function followIfAtEnd() {
+    if (!list) return;
+    const end = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+    const shownTo = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+    if (end - shownTo <= NEAR_END) follow(true);
+  }
+
+  return {
+    attach: (mounted: FlashListRef<Row> | null) => void (list = mounted),
+    hold: () => follow(false),
+
+    goToNewest: () => {
+      follow(true);
+      stayAtEnd();
+    },
+
+    goToRow: async (key: string) => {
+      const index = list?.props.data?.findIndex((row) => row.key === key) ?? -1;
+      follow(false);
+      travelling = true;
+      await list?.scrollToIndex({ index, viewPosition: 0.4 });
+      travelling = false;
+      followIfAtEnd();
+    },
+
+    listProps: {
+      onLayout: stayAtEnd,
+      onContentSizeChange: (_width, height) => {
+        // A list that no longer fills the screen cannot be scrolled back down.
+        if (!following && height <= (list?.getWindowSize().height ?? 0) + NEAR_END) follow(true);
+        stayAtEnd();
+      },
+      onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        const [offset, height] = [contentOffset.y, contentSize.height];
+        const atEnd = height - offset - layoutMeasurement.height <= NEAR_END;
+        // Rows that leave also lower the offset, but they take their height with them.
+        if (!atEnd && offset < last.offset && height >= last.height) follow(false);
+        if (atEnd && !travelling) follow(true);
+        last = { offset, height };
+      },
+    } satisfies Partial<FlashListProps<Row>>,
+  };
+}
