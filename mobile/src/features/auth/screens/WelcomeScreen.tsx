@@ -4,7 +4,7 @@ import Image from 'lucide-react-native/icons/image';
 import Mail from 'lucide-react-native/icons/mail';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Fact, Logo, Screen, Text } from '../../../components/ui';
 import { useSignInState } from '../../../core/session';
 import { space } from '../../../core/theme';
@@ -15,8 +15,8 @@ export function WelcomeScreen() {
   const { status, serverUrl, signIn } = useSignInState();
 
   return (
-    <Screen scroll contentStyle={styles.screen}>
-      <View style={styles.story}>
+    <Screen>
+      <ScrollView contentContainerStyle={styles.story}>
         <View style={styles.brand}>
           <Logo size={72} />
           <Text role="heading" variant="hero" style={styles.name}>
@@ -29,26 +29,28 @@ export function WelcomeScreen() {
         <Fact icon={Grid} title={t('auth.area.title')} body={t('auth.area.body')} />
         <Fact icon={Image} title={t('auth.photos.title')} body={t('auth.photos.body')} />
         <Fact icon={Users} title={t('auth.rooms.title')} body={t('auth.rooms.body')} />
+      </ScrollView>
+      <View style={styles.foot}>
+        {status === 'failed' && (
+          <Text role="alert" variant="secondaryStrong" tone="danger" center>
+            {t('auth.failed')}
+          </Text>
+        )}
+        <Button
+          label={t('auth.signIn')}
+          icon={Mail}
+          busy={status === 'signingIn'}
+          onPress={() => void signIn(i18n.language)}
+        />
+        <LegalNote serverUrl={serverUrl} />
       </View>
-      {status === 'failed' && (
-        <Text role="alert" variant="secondaryStrong" tone="danger" center>
-          {t('auth.failed')}
-        </Text>
-      )}
-      <Button
-        label={t('auth.signIn')}
-        icon={Mail}
-        busy={status === 'signingIn'}
-        onPress={() => void signIn(i18n.language)}
-      />
-      <LegalNote serverUrl={serverUrl} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { padding: space.xl, paddingBottom: space.lg, gap: space.lg },
-  story: { flexGrow: 1, justifyContent: 'center', gap: 20 },
+  story: { flexGrow: 1, justifyContent: 'center', gap: 20, padding: space.xl },
   brand: { alignItems: 'center', gap: space.sm, marginBottom: space.xl },
   name: { marginTop: space.sm },
+  foot: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.lg },
 });
