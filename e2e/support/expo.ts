@@ -1,0 +1,24 @@
+// Runs Expo's command line, with no network and no telemetry.
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+
+export const ROOT = join(import.meta.dirname, '../..');
+
+const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+export function expo(project: string, args: string[], settings: Record<string, string> = {}) {
+  // A test runner's NODE_ENV would change what Babel makes.
+  const { NODE_ENV, ...inherited } = process.env;
+  return promisify(execFile)(process.execPath, [EXPO, ...args], {
+    cwd: resolve(ROOT, project),
+    env: {
+      ...inherited,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      ...settings,
+    },
+  });
+}
