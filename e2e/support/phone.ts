@@ -54,7 +54,7 @@ export async function openPhone(
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BARS });
-  await page.addInitScript(install, {
+  await context.addInitScript(install, {
     'dev/server': server.url,
     ...(!devPanel && { 'dev/panel': 'hidden', 'dev/position': 'device' }),
     ...(member && { 'keychain/token': member.token, 'signed-in': 'true' }),

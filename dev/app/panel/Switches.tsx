@@ -19,16 +19,24 @@ export function Switches() {
     mutationFn: (value: boolean) => dev.put('/weather', { failing: value }),
     onSuccess: () => refetch(),
   });
-  const notify = useMutation({ mutationFn: () => dev.post('/pushes/test') });
+  const notify = useMutation({
+    mutationFn: async () => (await dev.post<{ sent: number }>('/pushes/test')).data.sent,
+  });
 
   return (
     <ListGroup title="Try">
       <ListRow
         icon={CloudAlert}
         label={WEATHER_FAILS}
+        detail={failing ? 'Try another range: readings keep for 10 minutes.' : undefined}
         right={<Toggle label={WEATHER_FAILS} value={failing} onChange={setFailing.mutate} />}
       />
-      <ListRow icon={BellRing} label="Send a test notification" onPress={notify.mutate} />
+      <ListRow
+        icon={BellRing}
+        label="Send a test notification"
+        detail={notify.data === 0 ? 'No phone allows them yet. Star an area first.' : undefined}
+        onPress={notify.mutate}
+      />
       <ListRow
         icon={RotateCcw}
         label="Start as a fresh install"

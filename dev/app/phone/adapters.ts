@@ -2,7 +2,6 @@
 import { APP_REDIRECT_URI } from '@hereabouts/common';
 import { phoneAdapters } from '@hereabouts/mobile/native/adapters';
 import type { Adapters } from '@hereabouts/mobile/src/services/adapters';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { makeRedirectUri } from 'expo-auth-session';
 import Constants from 'expo-constants';
 import { SERVER_PORT } from '../../ports';
@@ -16,8 +15,7 @@ const real = phoneAdapters({ serverUrl });
 export const adapters: Adapters = {
   ...real,
   push: createLocalGateway(serverUrl, real.storage),
-  ...phoneAdapters({ serverUrl }),
   // Expo Go answers only to its own scheme.
   redirectUri: makeRedirectUri({ native: APP_REDIRECT_URI, path: 'auth' }),
-  locate: createDevLocator(AsyncStorage),
+  locate: createDevLocator(real.storage),
 };

@@ -6,7 +6,7 @@ import type { Core } from '@hereabouts/server/core/core';
 import { createMessaging } from '@hereabouts/server/features/messages/messaging';
 import { fileReport } from '@hereabouts/server/features/safety/reports';
 import { ELSEWHERE } from './elsewhere';
-import { addSampleMembers, NEIGHBOURS } from './members';
+import { addSampleFavorites, addSampleMembers, NEIGHBOURS } from './members';
 import { NEIGHBORHOOD } from './neighborhood';
 import type { Line, Thread } from './script';
 import { WIDER_RANGES } from './wider-ranges';
@@ -24,6 +24,7 @@ export async function seed(server: Server): Promise<void> {
   };
   const messaging = createMessaging(core);
   const ids = await addSampleMembers(core);
+  await addSampleFavorites(core, ids);
 
   async function play({ room, hoursAgo, lines }: Thread) {
     const posted: string[] = [];
