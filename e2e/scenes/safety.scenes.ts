@@ -1,4 +1,6 @@
+import { testCard, uploadForm } from '@hereabouts/server/test/support/pictures';
 import { expect, test } from '../support';
+import { chooseAction } from '../support/chat';
 import { press } from '../support/controls';
 
 test('moderation and blocking', async ({ phone, member, shoot }) => {
@@ -8,7 +10,10 @@ test('moderation and blocking', async ({ phone, member, shoot }) => {
     username: 'jonas_b',
     bio: 'Third floor, the balcony with too many tomatoes.',
   });
-  const advert = await seller.post('Cheap watches, today only! Message me for the link.');
+  const upload = await seller.api.post('/images', uploadForm(await testCard().jpeg().toBuffer()));
+  const advert = await seller.post('Cheap watches, today only!', {
+    imageUrl: upload.body.imageUrl,
+  });
   const insult = await grump.post('Whoever parked across the gate is an idiot.');
   for (const reason of ['spam', 'spam', 'other']) {
     await (await member()).api.post(`/messages/${advert.id}/reports`, { reason });
@@ -22,6 +27,11 @@ test('moderation and blocking', async ({ phone, member, shoot }) => {
     await shoot(app, name);
     await press(app, 'Back');
   }
+
+  await chooseAction(app, insult.text, 'Report');
+  await app.getByRole('radio', { name: 'Abuse' }).click();
+  await shoot(app, 'report');
+  await app.keyboard.press('Escape');
 
   await app.openTab('Settings');
   await expect(app.getByRole('button', { name: 'Reported messages 2' })).toBeVisible();

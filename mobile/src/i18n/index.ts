@@ -1,3 +1,3 @@
-export { errorText } from './errorText';
+export { errorText, useErrorText } from './errorText';
 export { useFormat } from './format';
 export { deviceLanguage, i18n } from './instance';

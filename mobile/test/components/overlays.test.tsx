@@ -1,6 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { confirm, ErrorBoundary, Overlays, Sheet, showToast, Text } from '../../src/components/ui';
+import {
+  confirm,
+  Dialog,
+  ErrorBoundary,
+  Overlays,
+  Sheet,
+  showToast,
+  Text,
+} from '../../src/components/ui';
 
 function ask(title: string) {
   let answer!: Promise<boolean>;
@@ -44,6 +52,25 @@ test('the back button closes a dialog before the sheet beneath it', async () => 
 
   pressBack();
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog is not remounted when the sheet beneath it leaves', () => {
+  const layers = (sheetOpen: boolean) => (
+    <>
+      <Sheet open={sheetOpen} label="Actions" onClose={jest.fn()}>
+        <Text>Reply</Text>
+      </Sheet>
+      <Dialog open title="Rename" onClose={jest.fn()}>
+        {null}
+      </Dialog>
+    </>
+  );
+  render(layers(true), { wrapper: Overlays });
+  const heading = screen.getByText('Rename');
+
+  screen.rerender(layers(false));
+  expect(screen.queryByText('Reply')).toBeNull();
+  expect(screen.getByText('Rename') === heading).toBe(true);
 });
 
 test('a toast leaves when its action is taken, or by itself', () => {

@@ -1,12 +1,11 @@
 // A card over the dimmed screen, for a question that needs an answer before going on.
-import { Portal } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { makeStyles, radius, space, ThemeProvider, useTheme } from '../../core/theme';
-import { useLayer } from './layers';
+import { makeStyles, radius, space } from '../../core/theme';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 interface Props {
@@ -19,19 +18,12 @@ interface Props {
 }
 
 export function Dialog({ open, ...dialog }: Props) {
-  return open ? <OpenDialog {...dialog} /> : null;
-}
-
-function OpenDialog(dialog: Omit<Props, 'open'>) {
-  const { scheme } = useTheme();
-  useLayer(dialog.onClose);
-
   return (
-    <Portal>
-      <ThemeProvider choice={scheme}>
+    open && (
+      <Layer onClose={dialog.onClose}>
         <DialogCard {...dialog} />
-      </ThemeProvider>
-    </Portal>
+      </Layer>
+    )
   );
 }
 

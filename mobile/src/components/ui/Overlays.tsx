@@ -3,7 +3,7 @@ import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmHost } from './confirm';
-import { useTopLayer } from './layers';
+import { useTopLayer } from './openLayers';
 import { ToastHost } from './toast';
 
 export function Overlays({ children }: { children: ReactNode }) {

@@ -5,14 +5,13 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, radius, space, ThemeProvider, useTheme } from '../../core/theme';
-import { useLayer } from './layers';
+import { makeStyles, radius, space } from '../../core/theme';
+import { Layer } from './Layer';
 
 interface Props {
   open: boolean;
@@ -29,44 +28,40 @@ export function Sheet({ open, ...sheet }: Props) {
 
 function OpenSheet({ onClose, label, children }: Omit<Props, 'open'>) {
   const styles = useStyles();
-  const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + space.lg;
   const { sheetRef, onChange, onClosed, slideAway } = useExit(onClose);
-  useLayer(onClose);
 
   return (
-    <Portal handleOnUnmount={slideAway}>
-      <ThemeProvider choice={scheme}>
-        <BottomSheet
-          ref={sheetRef}
-          enablePanDownToClose
-          topInset={insets.top + space.xl}
-          // Otherwise the whole sheet is one slider to a screen reader.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onChange={onChange}
-          onClose={onClosed}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              role="dialog"
-              aria-modal
-              aria-label={label}
-              onAccessibilityEscape={onClose}
-              style={[styles.content, { paddingBottom }]}
-            >
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </ThemeProvider>
-    </Portal>
+    <Layer onClose={onClose} onLeave={slideAway}>
+      <BottomSheet
+        ref={sheetRef}
+        enablePanDownToClose
+        topInset={insets.top + space.xl}
+        // Otherwise the whole sheet is one slider to a screen reader.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onChange={onChange}
+        onClose={onClosed}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom }]}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Layer>
   );
 }
 

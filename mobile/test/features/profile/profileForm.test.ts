@@ -5,7 +5,7 @@ import { createPhone, ME } from '../../support/phone';
 const press = async (name: string | RegExp) =>
   fireEventAsync.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 test('setup explains each refusal, keeps what was typed, and sends tidy values', async () => {
   const patch = jest
@@ -48,6 +48,7 @@ test('the editor asks before losing edits, and saves only what changed', async (
   await screen.findByText('Profile saved.');
   expect(patch.mock.lastCall[0].body).toEqual({ bio: 'Owns a ladder.' });
 
+  fireEvent.press(await screen.findByText('Settings'));
   await press(/Edit/);
   await type('Bio', 'Lost the ladder.');
   await press('Back');

@@ -1,19 +1,22 @@
 // Photo, username and bio, above the Save button.
 import { LIMITS, textLength } from '@hereabouts/common';
-import { useState } from 'react';
 import { useController, useFormState, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text, TextField } from '../../../components/ui';
 import { useMe } from '../../../core/session';
 import { space } from '../../../core/theme';
-import { errorText } from '../../../i18n';
+import { useErrorText } from '../../../i18n';
 import { ProfilePhotoField } from '../../photos';
 import type { useProfileForm } from '../hooks/useProfileForm';
 
-const explain = (error?: Pick<FieldError, 'message'>) => error && errorText(error.message);
-
-export function ProfileForm({ control, save }: ReturnType<typeof useProfileForm>) {
+export function ProfileForm({
+  control,
+  setFocus,
+  uploading,
+  setUploading,
+  save,
+}: ReturnType<typeof useProfileForm>) {
   const { t } = useTranslation();
   const { id } = useMe();
   const { errors, isSubmitting } = useFormState({ control });
@@ -23,7 +26,8 @@ export function ProfileForm({ control, save }: ReturnType<typeof useProfileForm>
     control,
     name: 'photoUrl',
   }).field;
-  const [uploading, setUploading] = useState(false);
+  const errorText = useErrorText();
+  const explain = (error?: Pick<FieldError, 'message'>) => error && errorText(error.message);
 
   return (
     <View style={styles.form}>
@@ -46,7 +50,9 @@ export function ProfileForm({ control, save }: ReturnType<typeof useProfileForm>
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('bio')}
       />
       <TextField
         {...bio}

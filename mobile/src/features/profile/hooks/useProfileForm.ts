@@ -1,6 +1,7 @@
 // The profile form: checks it by the server's own rules, saves it, and places each refusal.
 import { bioSchema, Refusal, usernameSchema, type Me, type MeChanges } from '@hereabouts/common';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { meQuery, useMe, useSession } from '../../../core/session';
@@ -17,6 +18,7 @@ type Fields = z.infer<typeof fieldsSchema>;
 export function useProfileForm() {
   const me = useMe();
   const { api, queries } = useSession();
+  const [uploading, setUploading] = useState(false);
   const form = useForm({
     resolver: zodResolver(fieldsSchema),
     defaultValues: fieldsOf(me),
@@ -36,7 +38,13 @@ export function useProfileForm() {
     }
   });
 
-  return { control: form.control, save: () => void save() };
+  return {
+    control: form.control,
+    setFocus: form.setFocus,
+    uploading,
+    setUploading,
+    save: () => void save(),
+  };
 }
 
 function fieldsOf({ username, bio, photoUrl }: Me): Fields {

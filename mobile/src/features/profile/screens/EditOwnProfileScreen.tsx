@@ -1,4 +1,4 @@
-// Changes the member's photo, username and bio.
+// Changes the member's photo, username and bio. Saving leads to the chat.
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -15,12 +15,12 @@ export function EditOwnProfileScreen() {
   const form = useProfileForm();
   const { isDirty, isSubmitSuccessful: saved } = useFormState({ control: form.control });
 
-  useDiscardGuard(isDirty && !saved);
+  useDiscardGuard((isDirty || form.uploading) && !saved);
   // In an effect, so that the guard has stood down before the screen leaves.
   useEffect(() => {
     if (!saved) return;
     showToast({ text: t('profile.saved') });
-    navigation.goBack();
+    navigation.navigate('Tabs', { screen: 'Chat' }, { pop: true });
   }, [saved, navigation, t]);
 
   return (

@@ -12,12 +12,13 @@ function blocksQuery(api: Api) {
   return queryOptions({ ...SAVED_QUERY, queryKey: ['blocks'], queryFn: () => fetchBlocks(api) });
 }
 
+/** Asked for afresh, since a blocked member may have changed their name. */
 export function useBlocks() {
-  return useQuery(blocksQuery(useSession().api));
+  return useQuery({ ...blocksQuery(useSession().api), staleTime: 0 });
 }
 
 export function useBlockedIds(): ReadonlySet<string> {
-  const { data: blocks } = useBlocks();
+  const { data: blocks } = useQuery(blocksQuery(useSession().api));
   return useMemo(() => new Set(blocks?.map((block) => block.blockedId)), [blocks]);
 }
 

@@ -36,18 +36,23 @@ export function DeleteAccountRow() {
 
 function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { api } = useSession();
+  const { api, realtime } = useSession();
   const { signOut } = useSignInState();
   const [withMessages, setWithMessages] = useState(false);
   const alsoMessages = t('settings.deleteAccount.alsoMessages');
 
   const { mutate, isPending } = useMutation({
     mutationFn: () => deleteAccount(api, withMessages),
+    // Otherwise the server ends the link, which reads as a failed sign-in.
+    onMutate: () => realtime.disconnect(),
     onSuccess: async () => {
       await signOut();
       showToast({ text: t('settings.deleteAccount.done') });
     },
-    onError: showFailure,
+    onError: (error) => {
+      realtime.connect();
+      showFailure(error);
+    },
   });
 
   return (

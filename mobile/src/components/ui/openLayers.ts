@@ -5,9 +5,8 @@ import { create } from 'zustand';
 
 const useLayers = create<{ closers: (() => void)[] }>(() => ({ closers: [] }));
 
-/** Counts the calling component as an open layer for as long as it is mounted. Call it outside
- * the portal, so that the keyboard is put away before a field inside asks for it. */
-export function useLayer(onClose: () => void): void {
+/** Counts the calling component as an open layer for as long as it is mounted. */
+export function useOpenLayer(onClose: () => void): void {
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
