@@ -89,7 +89,8 @@ function plugins(settings: BuildSettings): ExpoConfig['plugins'] {
       {
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown, but the library links Core Motion, and the App Store refuses that unexplained.
+        motionUsagePermission: english.ios.NSMotionUsageDescription,
       },
     ],
     ['expo-image-picker', { microphonePermission: false }],

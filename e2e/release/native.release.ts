@@ -19,6 +19,8 @@ const ANDROID_PERMISSIONS = [
 const IOS_PROMPTS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // Never shown: see app.config.ts.
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
