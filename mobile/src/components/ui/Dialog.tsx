@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '../../core/theme';
 import { Layer } from './Layer';
-import { Text } from './Text';
+import { SheetHeading } from './SheetHeading';
 
 interface Props {
   open: boolean;
@@ -48,14 +48,7 @@ function DialogCard({ onClose, title, body, children }: Omit<Props, 'open'>) {
               contentContainerStyle={styles.content}
             >
               <View style={styles.words}>
-                <Text role="heading" variant="barTitle">
-                  {title}
-                </Text>
-                {body !== undefined && (
-                  <Text variant="secondary" tone="secondary">
-                    {body}
-                  </Text>
-                )}
+                <SheetHeading title={title} body={body} />
               </View>
               {children}
             </ScrollView>
@@ -79,5 +72,5 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: `0 12px 32px ${colors.shadow}`,
   },
   content: { gap: space.sm, padding: 20 },
-  words: { gap: space.sm, paddingBottom: space.md },
+  words: { paddingBottom: space.md },
 }));

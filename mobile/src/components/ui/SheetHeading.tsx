@@ -1,6 +1,5 @@
-// The title of a sheet, with an optional line of explanation.
+// The title of a sheet or a dialog, with an optional line of explanation.
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../core/theme';
 import { Text } from './Text';
 
 export function SheetHeading({ title, body }: { title: string; body?: string }) {
@@ -18,4 +17,4 @@ export function SheetHeading({ title, body }: { title: string; body?: string }) 
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: space.xs } });
+const styles = StyleSheet.create({ heading: { gap: 6 } });

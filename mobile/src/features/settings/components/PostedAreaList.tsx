@@ -4,16 +4,15 @@ import { useNavigation } from '@react-navigation/native';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListGroup, ListRow, Text } from '../../../components/ui';
+import { IconTile, ListGroup, ListRow } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
-import { useAreaWords } from '../../area';
 import { useDeletePosts } from '../hooks/useOwnPosts';
+import { InlineAreaName } from './InlineAreaName';
 
 export function PostedAreaList({ areas }: PostedAreas) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { rangeName } = useAreaWords();
   const { deletePosts, busy } = useDeletePosts();
 
   return (
@@ -24,14 +23,7 @@ export function PostedAreaList({ areas }: PostedAreas) {
             key={area.geohash}
             chevron
             left={<IconTile icon={Grid3x3} />}
-            label={
-              <>
-                {rangeName(area.precision)}{' '}
-                <Text variant="secondaryStrong" tone="accent" mono>
-                  {area.geohash}
-                </Text>
-              </>
-            }
+            label={<InlineAreaName area={area} />}
             detail={`${t('settings.posts.count', { count })} · ${format.relativeTime(lastPostedAt)}`}
             onPress={() => navigation.navigate('AreaPosts', { area })}
           />

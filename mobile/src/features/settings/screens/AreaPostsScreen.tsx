@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailScreen } from '../../../components/DetailScreen';
 import { LoadedList } from '../../../components/LoadedList';
-import { Button, EmptyState, ListGroup, ListRow, showFailure, Text } from '../../../components/ui';
+import { Button, EmptyState, ListGroup, ListRow, showFailure } from '../../../components/ui';
 import { space } from '../../../core/theme';
-import { useAreaWords } from '../../area';
+import { InlineAreaName } from '../components/InlineAreaName';
 import { OwnPost } from '../components/OwnPost';
 import { useDeletePosts, useOwnPosts } from '../hooks/useOwnPosts';
 
@@ -17,21 +17,12 @@ export function AreaPostsScreen({ route }: StaticScreenProps<{ area: Area }>) {
   const { area } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rangeName } = useAreaWords();
   const query = useOwnPosts(area.geohash);
   const { deletePosts, busy } = useDeletePosts(area.geohash, () => navigation.goBack());
   const showOlder = () => void query.fetchNextPage({ throwOnError: true }).catch(showFailure);
-  const title = (
-    <>
-      {rangeName(area.precision)}{' '}
-      <Text variant="bodyStrong" tone="accent" mono>
-        {area.geohash}
-      </Text>
-    </>
-  );
 
   return (
-    <DetailScreen title={title}>
+    <DetailScreen title={<InlineAreaName area={area} />}>
       <LoadedList
         query={query}
         empty={<EmptyState icon={Footprints} title={t('settings.posts.noneHere')} />}
