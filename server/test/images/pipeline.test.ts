@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { describe, expect, test } from 'vitest';
 import { renderPicture } from '../../src/features/images/render';
-import { heicFile } from '../support/heic';
+import { heicFile } from '../../tools/heic-file';
 import {
   cameraPhoto,
   cardColourAt,

@@ -20,22 +20,18 @@ export async function decodePicture(bytes: Buffer): Promise<Pixels> {
   const format = pictureFormat(bytes);
   if (!format) throw new Refusal('image_unsupported');
 
-  try {
-    const header = await readHeader(bytes);
-    if (format !== 'heic') return await readPixels(bytes, header);
-    return await decodePicture(await heicToJpeg(bytes, header));
-  } catch (failure) {
-    throw failure instanceof Refusal ? failure : new Refusal('image_damaged');
-  }
+  const header = await open(bytes).metadata().catch(refuseAsDamaged);
+  if (header.width * header.height > LIMITS.imagePixels) throw new Refusal('image_too_many_pixels');
+
+  if (format === 'heic') return decodePicture(await heicToJpeg(bytes, header));
+  return readPixels(bytes, header).catch(refuseAsDamaged);
 }
 
 // Some phones write JPEGs that draw warnings and yet decode whole.
 const open = (bytes: Buffer) => sharp(bytes, { failOn: 'error', limitInputPixels: false });
 
-async function readHeader(bytes: Buffer): Promise<Metadata> {
-  const header = await open(bytes).metadata();
-  if (header.width * header.height > LIMITS.imagePixels) throw new Refusal('image_too_many_pixels');
-  return header;
+function refuseAsDamaged(): never {
+  throw new Refusal('image_damaged');
 }
 
 async function readPixels(bytes: Buffer, header: Metadata): Promise<Pixels> {

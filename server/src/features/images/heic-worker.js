@@ -6,16 +6,17 @@ import { move, transferableSymbol, valueSymbol } from 'piscina';
 // The decoder prints its failures, which would end up among the log's JSON lines.
 console.log = () => undefined;
 
-/** @param {{ bytes: Uint8Array, index: number, maxPixels: number }} task */
+/**
+ * Resolves to nothing for a damaged file.
+ * @param {{ bytes: Uint8Array, index: number, maxPixels: number }} task
+ */
 export default async function decodeHeic({ bytes, index, maxPixels }) {
-  const images = await decode.all({ buffer: bytes });
-  try {
-    const image = images[index];
-    if (!image || image.width * image.height > maxPixels) throw new Error('Not as its header says');
-    const pixels = await image.decode();
-    // Handed over, because copying up to 200 MB would hold up the main thread.
-    return move({ [transferableSymbol]: [pixels.data.buffer], [valueSymbol]: pixels });
-  } finally {
-    images.dispose();
-  }
+  const images = await decode.all({ buffer: bytes }).catch(() => undefined);
+  const image = images?.[index];
+  const withinLimit = image && image.width * image.height <= maxPixels;
+  const pixels = withinLimit ? await image.decode().catch(() => undefined) : undefined;
+  images?.dispose();
+
+  // Handed over, because copying up to 200 MB would hold up the main thread.
+  return pixels && move({ [transferableSymbol]: [pixels.data.buffer], [valueSymbol]: pixels });
 }

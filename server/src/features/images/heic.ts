@@ -1,12 +1,16 @@
 // sharp reads a HEIC file's header but not its pixels, so such a file becomes a JPEG first.
-import { LIMITS, SECOND, shrunkTo, type Dimensions } from '@hereabouts/common';
+import { LIMITS, Refusal, SECOND, shrunkTo, type Dimensions } from '@hereabouts/common';
 import { Piscina } from 'piscina';
 import sharp, { type Metadata } from 'sharp';
 
 const TIMEOUT = 30 * SECOND;
 
+interface Decoded extends Dimensions {
+  data: Uint8ClampedArray;
+}
+
 // WebAssembly never gives memory back, so the thread ends when it has nothing to do.
-const decoder = new Piscina<unknown, Dimensions & { data: Uint8ClampedArray }>({
+const decoder = new Piscina<unknown, Decoded | undefined>({
   filename: new URL('heic-worker.js', import.meta.url).href,
   execArgv: [],
   minThreads: 0,
@@ -16,10 +20,13 @@ const decoder = new Piscina<unknown, Dimensions & { data: Uint8ClampedArray }>({
 
 /** Upright and already shrunk, but still in the file's own colours. */
 export async function heicToJpeg(bytes: Buffer, { pagePrimary = 0, icc }: Metadata) {
-  const { data, ...size } = await decoder.run(
+  const decoded = await decoder.run(
     { bytes, index: pagePrimary, maxPixels: LIMITS.imagePixels },
     { signal: AbortSignal.timeout(TIMEOUT) },
   );
+  if (!decoded) throw new Refusal('image_damaged');
+
+  const { data, ...size } = decoded;
   const jpeg = await sharp(data, { raw: { ...size, channels: 4 } })
     .flatten({ background: 'white' })
     .resize({ ...shrunkTo(LIMITS.imageEdge, size), fit: 'fill' })

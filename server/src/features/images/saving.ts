@@ -1,14 +1,21 @@
 // Stores an upload, which then waits a day for a message or a profile to claim it.
 import { randomBytes } from 'node:crypto';
-import { DAY, IMAGE_SIZES, type Cover, type UploadedImage } from '@hereabouts/common';
+import {
+  DAY,
+  IMAGE_SIZES,
+  pictureFormat,
+  type Cover,
+  type UploadedImage,
+} from '@hereabouts/common';
 import pLimit from 'p-limit';
 import type { Core } from '../../core/core';
 import { renderPicture } from './render';
 import { fileName, type ImageStore } from './store';
 
 const UNCLAIMED_LIFETIME = DAY;
-// For the whole process: it bounds the memory in use, and leaves half the thread pool to others.
-const inTurn = pLimit(2);
+// For the whole process: they bound the memory in use, and leave a pool thread to other work.
+// HEIC is slow and the app never sends it, so it waits in a line of its own.
+const [quickLine, heicLine] = [pLimit(2), pLimit(1)];
 
 export interface Upload {
   file: Buffer;
@@ -21,6 +28,7 @@ export async function saveImage(
   uploaderId: string,
   { file, covers }: Upload,
 ): Promise<UploadedImage> {
+  const inTurn = pictureFormat(file) === 'heic' ? heicLine : quickLine;
   const { files, ...measures } = await inTurn(() => renderPicture(file, covers));
   const url = `/images/${randomBytes(16).toString('hex')}`;
   const expiresAt = new Date(clock.now().getTime() + UNCLAIMED_LIFETIME);

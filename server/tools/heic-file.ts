@@ -1,15 +1,18 @@
-// Writes a HEIC file, which sharp cannot. Each 32-pixel block is one flat colour, stored without
-// compression (H.265's PCM mode), so no encoder is needed: only the headers of ITU-T H.265 7.3 and
-// the boxes of ISO 23008-12.
+// Writes HEIC files for tests and benchmarks, which sharp cannot. Each 32-pixel block is one flat
+// colour, stored without compression (H.265's PCM mode), so no encoder is needed: only the headers
+// of ITU-T H.265 7.3 and the boxes of ISO 23008-12.
 const BLOCK = 32;
+
+type Bytes = Uint8Array | number[] | string;
+type Colour = readonly [red: number, green: number, blue: number];
 
 const bits = (value: number, count: number) => value.toString(2).padStart(count, '0');
 const golomb = (...values: number[]) =>
   values.map((value) => bits(value + 1, 2 * Math.floor(Math.log2(value + 1)) + 1)).join('');
 const pack = (text: string) =>
-  Buffer.from(text.match(/.{1,8}/g).map((byte) => parseInt(byte.padEnd(8, '0'), 2)));
+  Buffer.from((text.match(/.{1,8}/g) ?? []).map((byte) => parseInt(byte.padEnd(8, '0'), 2)));
 const uint = (value: number, bytes: number) => pack(bits(value, 8 * bytes));
-const join = (...parts) => Buffer.concat(parts.map((part) => Buffer.from(part)));
+const join = (...parts: Bytes[]) => Buffer.concat(parts.map((part) => Buffer.from(part)));
 
 // Main profile, level 6.
 const PROFILE = bits(1, 8) + bits(0x60000000, 32) + '1001'.padEnd(48, '0') + bits(180, 8);
@@ -37,25 +40,26 @@ function parameterSets(width: number, height: number, depth: number): Buffer[] {
 const UNLIKELY = [
   240, 227, 216, 205, 195, 185, 175, 166, 158, 150, 142, 135, 128, 122, 116, 110, 104, 99, 94, 89,
   85, 80, 76, 72, 69, 65, 62, 59, 56, 53, 50, 48, 45, 43, 41, 39, 37, 35, 33, 31, 30, 28, 27, 25,
-  24, 23, 22, 21, 20, 19, 18, 17, 16, 15, 14, 14, 13, 12, 12, 11, 11, 10, 9,
+  24, 23, 22, 21, 20, 19, 18, 17, 16, 15, 14, 14, 13, 12, 12, 11, 11, 10,
 ];
+const SUREST = 9;
 const endOfCode = (range: number) => pack(bits((range - 2) | 1, 9));
 
-function block(index: number, [red, green, blue]: number[], depth: number): Buffer {
+function block(index: number, [red, green, blue]: Colour, depth: number): Buffer {
   const luma = 0.299 * red + 0.587 * green + 0.114 * blue;
   const plane = (value: number, samples: number) => {
     const sample = bits(Math.min(255, Math.round(value)) >> (8 - depth), depth);
     return Buffer.alloc((samples * depth) / 8, pack(sample.repeat(8)));
   };
   return Buffer.concat([
-    endOfCode((index === 0 ? 510 : 508) - (UNLIKELY[index] ?? UNLIKELY.at(-1))),
+    endOfCode((index === 0 ? 510 : 508) - (UNLIKELY[index] ?? SUREST)),
     plane(luma, BLOCK ** 2),
     plane(128 + (blue - luma) / 1.772, BLOCK ** 2 / 4),
     plane(128 + (red - luma) / 1.402, BLOCK ** 2 / 4),
   ]);
 }
 
-function box(type: string, ...content) {
+function box(type: string, ...content: Bytes[]) {
   const body = join(type, ...content);
   return join(uint(body.length + 4, 4), body);
 }
@@ -65,7 +69,7 @@ interface Picture {
   width: number;
   height: number;
   /** The colour at a place, given in fractions of the stored picture. */
-  colourAt: (x: number, y: number) => number[];
+  colourAt: (x: number, y: number) => Colour;
   /** Bits a sample. Fewer make a smaller file. */
   depth?: number;
   /** Anticlockwise, to show it upright. */
@@ -83,7 +87,7 @@ export function heicFile({ width, height, colourAt, depth = 8, quarterTurns = 0,
   const data = join(uint(slice.length, 4), slice);
 
   const sets = parameterSets(width, height, depth).map((set) =>
-    join([0x80 | (set[0] >> 1), 0, 1], uint(set.length, 2), set),
+    join([0x80 | (set.readUInt8(0) >> 1), 0, 1], uint(set.length, 2), set),
   );
   const [noFlags, item] = [uint(0, 4), uint(1, 2)];
   const properties = [
