@@ -101,7 +101,10 @@ export function accessTable(server: TestServer) {
     'GET /areas/:geohash/changes': [MEMBERS, () => ({ param: ROOM, query: 'since=0' })],
     'DELETE /messages/:id': [ownerOnly('forbidden'), async () => ({ param: await message() })],
     'POST /images': [NOT_SUSPENDED, () => ({ body: uploadForm(PHOTO) })],
-    'GET /images/:name': [ANY_SESSION, async () => ({ param: await postedImage() })],
+    'GET /images/:name': [
+      ['unauthorized', 'not_found', 'ok', 'not_found', 'ok'],
+      async () => ({ param: await postedImage() }),
+    ],
     'GET /activity': [MEMBERS, () => ({ query: 'precision=6&parents=u33d9' })],
     'GET /weather': [MEMBERS, () => ({ query: `geohash=${ROOM}` })],
 

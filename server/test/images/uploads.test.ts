@@ -112,7 +112,9 @@ test('a refused upload names its cause and stores nothing', async () => {
 
 test('a newcomer may upload before having a name, and a suspended member may not', async () => {
   const newcomer = await server.member({ username: null });
-  expect((await newcomer.get(await upload(newcomer))).status).toBe(200);
+  const photoUrl = await upload(newcomer);
+  expect((await newcomer.get(photoUrl)).status).toBe(200);
+  await newcomer.patch('/me', { photoUrl });
 
   const { authSubject } = newcomer;
   await server.db
@@ -122,6 +124,7 @@ test('a newcomer may upload before having a name, and a suspended member may not
   expect(await newcomer.post('/images', uploadForm(SMALL_PHOTO))).toMatchObject(
     refusal(403, 'suspended'),
   );
+  expect((await newcomer.get(photoUrl)).status).toBe(200);
 });
 
 test('a member gets 60 tries in five minutes', async () => {
