@@ -96,6 +96,7 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
     http,
     messaging,
     live,
+    imageStore: adapters.imageStore,
     /** Starts answering, and returns the address. Background work starts with `core.jobs.start`. */
     async listen(): Promise<string> {
       const { HOST, PORT, METRICS_PORT } = settings;

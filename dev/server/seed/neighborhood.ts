@@ -97,7 +97,11 @@ export const NEIGHBORHOOD = [
     ['felix_rad', 'I withdraw the motion.', { likes: 6 }],
   ]),
   thread(22, [
-    ['mei_lin', 'A fox just crossed at the lights. It waited for green.', { likes: 11 }],
+    [
+      'mei_lin',
+      'A fox just crossed at the lights. It waited for green.',
+      { picture: 'fox', likes: 11 },
+    ],
     ['tomasz', 'He comes past the bakery every morning. We call him the inspector.', { likes: 7 }],
     ['kwame', 'Biscuit would like it known that he is not afraid of him.', { likes: 3 }],
   ]),
@@ -136,12 +140,16 @@ export const NEIGHBORHOOD = [
     ['felix_rad', 'I did not know the window was open. Thank you, I think.', { re: 0, likes: 11 }],
   ]),
   thread(1.2, [
-    ['tomasz', 'Twelve cinnamon buns came out ugly. Half price until they are gone.', { likes: 6 }],
+    [
+      'tomasz',
+      'Twelve cinnamon buns came out ugly. Half price until they are gone.',
+      { picture: 'buns', likes: 6 },
+    ],
     ['kwame', 'Running.', { likes: 2 }],
     ['tomasz', 'Gone. That took six minutes.', { likes: 4 }],
   ]),
   thread(0.3, [
-    ['marta_k', 'The canal right now', { likes: 8 }],
+    ['marta_k', 'The canal right now', { picture: 'canal', likes: 8 }],
     ['aylin', 'Never gets old.', { likes: 3 }],
   ]),
   thread(0.1, [['jonas_b', 'Does anyone have a tall ladder I could borrow?', { likes: 2 }]]),

@@ -1,10 +1,12 @@
 // The shape of a sample conversation.
 import type { Geohash, ReportReason } from '@hereabouts/common';
 import type { SampleName } from '../../sample-members';
+import type { PictureName } from './pictures';
 
 interface Extras {
   /** Answers this line of the same thread, counted from 0. */
   re?: number;
+  picture?: PictureName;
   likes?: number;
   dislikes?: number;
   reports?: ReportReason[];

@@ -8,6 +8,7 @@ import { fileReport } from '@hereabouts/server/features/safety/reports';
 import { ELSEWHERE } from './elsewhere';
 import { addSampleFavorites, addSampleMembers, NEIGHBOURS } from './members';
 import { NEIGHBORHOOD } from './neighborhood';
+import { addProfilePhotos, uploadPicture } from './photos';
 import type { Line, Thread } from './script';
 import { WIDER_RANGES } from './wider-ranges';
 
@@ -25,17 +26,19 @@ export async function seed(server: Server): Promise<void> {
   const messaging = createMessaging(core);
   const ids = await addSampleMembers(core);
   await addSampleFavorites(core, ids);
+  await addProfilePhotos(server, ids);
 
   async function play({ room, hoursAgo, lines }: Thread) {
     const posted: string[] = [];
     for (const line of lines) {
-      const [author, text, { re } = {}] = line;
+      const [author, text, { re, picture } = {}] = line;
       time = present - hoursAgo * HOUR + posted.length * BETWEEN_LINES;
       const { id } = await messaging.post(ids[author], {
         ...areaOf(room),
         clientId: randomUUID(),
         text,
         replyToId: re === undefined ? undefined : posted[re],
+        ...(picture && (await uploadPicture(server, ids[author], picture))),
       });
       posted.push(id);
       await react(id, line);

@@ -74,7 +74,13 @@ export const WIDER_RANGES = [
     ['tomasz', 'Welcome to Berlin.', { re: 1, likes: 11 }],
     ['aylin', 'Moving again!', { likes: 3 }],
   ]),
-  city(0.4, [['kwame', 'Perfect wind on Tempelhofer Feld. I count forty kites.', { likes: 6 }]]),
+  city(0.4, [
+    [
+      'kwame',
+      'Perfect wind on Tempelhofer Feld. I count forty kites.',
+      { picture: 'kites', likes: 6 },
+    ],
+  ]),
 
   region(49, [
     [
