@@ -6,8 +6,8 @@ import type { PhotoFiles } from '../src/services/photos/files';
 const keptFolder = () => new Directory(Paths.document, 'unsent-photos');
 const keptFile = (name: string) => new File(keptFolder(), name);
 // Where the two libraries write, on both platforms.
-const workingFolders = () =>
-  ['ImagePicker', 'ImageManipulator'].map((name) => new Directory(Paths.cache, name));
+const pickerFolder = () => new Directory(Paths.cache, 'ImagePicker');
+const manipulatorFolder = () => new Directory(Paths.cache, 'ImageManipulator');
 
 function erase(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -27,7 +27,11 @@ export const phonePhotoFiles: PhotoFiles = {
     }
   },
 
-  release: (uri) => erase(new File(uri)),
+  release(uri) {
+    erase(new File(uri));
+    // Android's cropper leaves a second copy there, metadata and all.
+    erase(pickerFolder());
+  },
 
   async keep(uri, name) {
     keptFolder().create({ idempotent: true });
@@ -43,6 +47,7 @@ export const phonePhotoFiles: PhotoFiles = {
 
   async keepOnly(names) {
     const kept = keptFolder().exists ? keptFolder().list() : [];
-    [...workingFolders(), ...kept.filter(({ name }) => !names.includes(name))].forEach(erase);
+    const unwanted = kept.filter(({ name }) => !names.includes(name));
+    [pickerFolder(), manipulatorFolder(), ...unwanted].forEach(erase);
   },
 };

@@ -8,13 +8,13 @@ import { makeStyles, radius, space, TOUCH_TARGET, typeScale, useTheme } from '..
 
 interface Props {
   caption: string;
-  /** Why the photo cannot be sent as things are. */
-  obstacle: string | null;
+  error: string | null;
+  canSend: boolean;
   onChange: (caption: string) => void;
   onSend: () => void;
 }
 
-export function CaptionBar({ caption, obstacle, onChange, onSend }: Props) {
+export function CaptionBar({ caption, error, canSend, onChange, onSend }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
@@ -22,9 +22,9 @@ export function CaptionBar({ caption, obstacle, onChange, onSend }: Props) {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + space.sm }]}>
-      {obstacle && (
+      {error && (
         <Text role="alert" variant="small" tone="danger">
-          {obstacle}
+          {error}
         </Text>
       )}
       <View style={styles.line}>
@@ -43,10 +43,12 @@ export function CaptionBar({ caption, obstacle, onChange, onSend }: Props) {
         />
         <IconButton
           icon={Send}
-          tone="accent"
+          tone="onAction"
+          size={20}
           label={t('photos.preview.send')}
-          disabled={obstacle !== null}
+          disabled={!canSend}
           onPress={onSend}
+          style={styles.send}
         />
       </View>
     </View>
@@ -58,21 +60,26 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
     paddingTop: space.sm,
     paddingLeft: space.lg,
-    paddingRight: space.xs,
+    paddingRight: space.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  send: { backgroundColor: colors.action },
   input: {
-    ...typeScale.body,
     flex: 1,
     minHeight: TOUCH_TARGET,
     maxHeight: 110,
     paddingHorizontal: space.lg,
-    paddingVertical: 11,
+    paddingTop: space.md,
+    paddingBottom: space.md,
     borderRadius: radius.pill,
     backgroundColor: colors.subtle,
     color: colors.text,
+    fontSize: typeScale.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fieldSizing: 'content',
   },
 }));

@@ -55,6 +55,8 @@ export function CoverCanvas({ photo, covers, covering, onCover }: Props) {
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
+          role="img"
+          aria-label={label}
           collapsable={false}
           accessibilityActions={THIRDS.map(({ name }) => ({
             name,
@@ -70,7 +72,6 @@ export function CoverCanvas({ photo, covers, covering, onCover }: Props) {
             outlined
             file={photo.file}
             covers={drawing ? [...covers, drawing] : covers}
-            label={label}
           />
         </View>
       </GestureDetector>

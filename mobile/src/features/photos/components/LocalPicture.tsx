@@ -1,5 +1,5 @@
-// A prepared file with its cover-up boxes, as the server will store it. It fills its parent.
-import type { Cover } from '@hereabouts/common';
+// A prepared file with its cover-up boxes, as the server will store it.
+import type { Cover, Region } from '@hereabouts/common';
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
@@ -8,13 +8,16 @@ import { makeStyles } from '../../../core/theme';
 
 interface Props {
   file: string;
-  label: string;
+  /** Left out where the parent speaks for it. */
+  label?: string;
   covers?: readonly Cover[];
   /** Edges the boxes, so that they can be seen on a dark picture. */
   outlined?: boolean;
+  /** Within the parent, which it otherwise fills. */
+  place?: Region;
 }
 
-export function LocalPicture({ file, label, covers = [], outlined }: Props) {
+export function LocalPicture({ file, label, covers = [], outlined, place }: Props) {
   const styles = useStyles();
   const { photoFiles } = useSession().adapters;
   const { data: uri } = useQuery({
@@ -25,27 +28,35 @@ export function LocalPicture({ file, label, covers = [], outlined }: Props) {
 
   return (
     <View
-      accessible
+      accessible={Boolean(label)}
+      aria-hidden={!label}
       role="img"
       aria-label={label}
-      style={[StyleSheet.absoluteFill, styles.picture]}
+      style={[styles.picture, place ?? StyleSheet.absoluteFill]}
     >
-      {/* Never on disk: a cached copy would outlast the file, with nothing covered. */}
-      <Image source={uri} cachePolicy="memory" accessibilityLabel="" style={styles.image} />
+      <Image
+        source={uri}
+        recyclingKey={file}
+        // Never on disk: a cached copy would outlast the file, with nothing covered.
+        cachePolicy="memory"
+        accessibilityLabel=""
+        draggable={false}
+        style={styles.image}
+      />
       {covers.map((cover, index) => (
-        <View key={index} style={[styles.cover, outlined && styles.outlined, place(cover)]} />
+        <View key={index} style={[styles.cover, outlined && styles.outlined, inPercent(cover)]} />
       ))}
     </View>
   );
 }
 
-function place({ left, top, width, height }: Cover) {
+function inPercent({ left, top, width, height }: Cover) {
   const percent = (fraction: number) => `${fraction * 100}%` as const;
   return { left: percent(left), top: percent(top), width: percent(width), height: percent(height) };
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  picture: { pointerEvents: 'box-only' },
+  picture: { position: 'absolute' },
   // The server puts transparent parts on white.
   image: { flex: 1, backgroundColor: colors.onPhoto },
   cover: { position: 'absolute', backgroundColor: colors.coverUp },

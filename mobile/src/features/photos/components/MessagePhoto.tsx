@@ -5,11 +5,16 @@ import { Image } from 'expo-image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Touchable } from '../../../components/ui';
+import { useSession } from '../../../core/session';
 import { makeStyles, space } from '../../../core/theme';
 import { useImageLoad } from '../hooks/useImageLoad';
 import { useImageSource } from '../hooks/useImageSource';
 import { usePhotoFrame } from '../hooks/usePhotoFrame';
+import { usePhotoLabel } from '../hooks/usePhotoLabel';
+import { justUploadedStore } from '../store/justUploaded';
+import { LocalPicture } from './LocalPicture';
 import { PhotoNote } from './PhotoNote';
 
 const FADE_MS = 150;
@@ -40,10 +45,12 @@ function FramedPhoto({ photo, thumbhash, onLongPress }: FramedProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { frame } = usePhotoFrame(photo);
+  const { frame, whole } = usePhotoFrame(photo);
   const source = useImageSource(photo.imageUrl, 'preview');
   const { attempt, failed, retry, onError } = useImageLoad(photo.imageUrl);
-  const label = photo.alt ? t('photos.described', { alt: photo.alt }) : t('photos.photo');
+  const label = usePhotoLabel(photo.alt);
+  const justUploaded = justUploadedStore(useSession());
+  const draft = useStore(justUploaded, (drafts) => drafts[photo.imageUrl]);
 
   return (
     <Touchable
@@ -59,12 +66,14 @@ function FramedPhoto({ photo, thumbhash, onLongPress }: FramedProps) {
         placeholderContentFit="cover"
         recyclingKey={photo.imageUrl}
         cachePolicy="memory-disk"
-        transition={FADE_MS}
+        transition={draft ? 0 : FADE_MS}
         accessibilityLabel=""
         draggable={false}
+        onDisplay={draft && (() => justUploaded.setState({ [photo.imageUrl]: undefined }))}
         onError={onError}
         style={StyleSheet.absoluteFill}
       />
+      {draft && !failed && <LocalPicture {...draft} place={whole} />}
       {failed && <PhotoNote icon={RotateCw} text={t('photos.loadAgain')} />}
     </Touchable>
   );
@@ -75,6 +84,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.sm,
+    overflow: 'hidden',
     backgroundColor: colors.subtle,
   },
 }));

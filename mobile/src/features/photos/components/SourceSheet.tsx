@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, Sheet, Text } from '../../../components/ui';
+import { ListGroup, ListRow, Sheet, SheetHeading } from '../../../components/ui';
 import type { PhotoSource } from '../../../services/photos/pick';
 
 interface Props {
@@ -18,10 +18,8 @@ export function SourceSheet({ title, open, onClose, onChoose, onRemove }: Props)
   const { t } = useTranslation();
   return (
     <Sheet open={open} onClose={onClose} label={title}>
-      <Text role="heading" variant="barTitle">
-        {title}
-      </Text>
-      <ListGroup footnote={t('photos.source.note')}>
+      <SheetHeading title={title} body={t('photos.source.note')} />
+      <ListGroup>
         <ListRow
           icon={Images}
           label={t('photos.source.library')}

@@ -1,7 +1,7 @@
 // A photo that is still on this phone, in the very frame that it will have once it is posted.
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoFrame } from '../hooks/usePhotoFrame';
+import { usePhotoLabel } from '../hooks/usePhotoLabel';
 import type { PhotoDraft } from '../store/drafts';
 import { LocalPicture } from './LocalPicture';
 import { UploadRing } from './UploadRing';
@@ -14,15 +14,13 @@ interface Props {
 }
 
 export function UnsentPhoto({ photo, progress, onCancel }: Props) {
-  const { t } = useTranslation();
+  const { file, covers, alt } = photo;
   const { frame, whole } = usePhotoFrame(photo);
-  const label = photo.alt ? t('photos.described', { alt: photo.alt }) : t('photos.photo');
+  const label = usePhotoLabel(alt);
 
   return (
     <View style={[styles.frame, frame]}>
-      <View style={[styles.whole, whole]}>
-        <LocalPicture key={photo.file} file={photo.file} covers={photo.covers} label={label} />
-      </View>
+      <LocalPicture file={file} covers={covers} label={label} place={whole} />
       {progress !== null && <UploadRing progress={progress} onCancel={onCancel} />}
     </View>
   );
@@ -30,5 +28,4 @@ export function UnsentPhoto({ photo, progress, onCancel }: Props) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  whole: { position: 'absolute' },
 });

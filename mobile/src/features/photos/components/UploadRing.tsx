@@ -7,10 +7,8 @@ import { IconButton } from '../../../components/ui';
 import { makeStyles, radius, useTheme } from '../../../core/theme';
 
 const SIZE = 56;
-const RADIUS = 23;
-const ROUND = 2 * Math.PI * RADIUS;
-// An empty ring would not look like one.
-const LEAST_SHOWN = 0.04;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 23 };
+const ROUND = 2 * Math.PI * RING.r;
 
 export function UploadRing({ progress, onCancel }: { progress: number; onCancel: () => void }) {
   const styles = useStyles();
@@ -28,17 +26,9 @@ export function UploadRing({ progress, onCancel }: { progress: number; onCancel:
         aria-valuenow={Math.round(progress * 100)}
         style={[StyleSheet.absoluteFill, styles.fromTheTop]}
       >
-        <Svg width={SIZE} height={SIZE}>
-          <Circle
-            cx={SIZE / 2}
-            cy={SIZE / 2}
-            r={RADIUS}
-            fill="none"
-            stroke={colors.onPhoto}
-            strokeWidth={3}
-            strokeLinecap="round"
-            strokeDasharray={[ROUND * Math.max(LEAST_SHOWN, progress), ROUND]}
-          />
+        <Svg width={SIZE} height={SIZE} fill="none" stroke={colors.onPhoto} strokeWidth={3}>
+          <Circle {...RING} strokeOpacity={0.3} />
+          <Circle {...RING} strokeLinecap="round" strokeDasharray={[ROUND * progress, ROUND]} />
         </Svg>
       </View>
       <IconButton

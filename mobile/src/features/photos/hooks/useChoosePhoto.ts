@@ -1,9 +1,8 @@
 // From a tap on "library" or "camera" to a file that is safe to send. It explains any failure.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, showToast } from '../../../components/ui';
+import { confirm, showFailure } from '../../../components/ui';
 import { useSession } from '../../../core/session';
-import { errorText } from '../../../i18n';
 import {
   mayUse,
   pickPhoto,
@@ -44,8 +43,7 @@ export function useChoosePhoto(shape: PhotoShape, onChosen: (photo: PreparedPhot
     sheet: {
       open: step === 'asking',
       onClose: () => setStep('idle'),
-      onChoose: (source: PhotoSource) =>
-        void choose(source).catch((error: unknown) => showToast({ text: errorText(error) })),
+      onChoose: (source: PhotoSource) => void choose(source).catch(showFailure),
     },
   };
 }

@@ -1,11 +1,11 @@
 // A last look before a photo is sent: cover parts of it up, describe it, give it a caption.
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Screen } from '../../../components/ui';
 import { useConnection } from '../../../core/network';
 import { useSession } from '../../../core/session';
@@ -38,7 +38,6 @@ export function PhotoPreviewScreen() {
 }
 
 function Preview({ request }: { request: PreviewRequest }) {
-  const { t } = useTranslation();
   const offline = useConnection() === 'offline';
   const draft = usePhotoDraft(request);
   const [tool, setTool] = useState<'cover' | 'describe' | null>(null);
@@ -56,6 +55,7 @@ function Preview({ request }: { request: PreviewRequest }) {
         />
       }
     >
+      <OfflineBanner />
       <CoverCanvas
         photo={request.photo}
         covers={draft.covers}
@@ -73,7 +73,8 @@ function Preview({ request }: { request: PreviewRequest }) {
       />
       <CaptionBar
         caption={draft.caption}
-        obstacle={offline ? t('photos.preview.offline') : draft.wordsError}
+        error={draft.wordsError}
+        canSend={!offline && !draft.wordsError}
         onChange={draft.setCaption}
         onSend={draft.send}
       />

@@ -17,6 +17,7 @@ import { PhotoNote } from '../components/PhotoNote';
 import { fittedInto, previewWithin } from '../geometry';
 import { useImageLoad } from '../hooks/useImageLoad';
 import { useImageSource } from '../hooks/useImageSource';
+import { usePhotoLabel } from '../hooks/usePhotoLabel';
 import { useZoom } from '../hooks/useZoom';
 
 type Props = StaticScreenProps<ReactNavigation.RootParamList['PhotoViewer']>;
@@ -27,6 +28,7 @@ export function PhotoViewerScreen({ route: { params: photo } }: Props) {
   const navigation = useNavigation();
   const close = () => navigation.goBack();
 
+  const label = usePhotoLabel(photo.alt);
   const room = useSafeAreaFrame();
   const shown = fittedInto(room, photo);
   const zoom = useZoom(room, shown, close);
@@ -36,17 +38,14 @@ export function PhotoViewerScreen({ route: { params: photo } }: Props) {
 
   return (
     <View style={styles.backdrop} onAccessibilityEscape={close}>
+      <StatusBar style="light" />
       <GestureDetector gesture={zoom.gesture}>
         <View collapsable={false} style={styles.room}>
-          <Animated.View
-            accessible
-            role="img"
-            aria-label={photo.alt ? t('photos.described', { alt: photo.alt }) : t('photos.photo')}
-            style={[styles.picture, shown, zoom.style]}
-          >
+          <Animated.View accessible role="img" aria-label={label} style={[shown, zoom.style]}>
             <Image
               source={preview}
               accessibilityLabel=""
+              draggable={false}
               style={[styles.preview, previewWithin(shown, photo)]}
             />
             <Image
@@ -54,6 +53,7 @@ export function PhotoViewerScreen({ route: { params: photo } }: Props) {
               source={full}
               allowDownscaling={false}
               accessibilityLabel=""
+              draggable={false}
               onError={onError}
               style={StyleSheet.absoluteFill}
             />
@@ -91,7 +91,6 @@ export function PhotoViewerScreen({ route: { params: photo } }: Props) {
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.photoBackdrop },
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  picture: { pointerEvents: 'box-only' },
   preview: { position: 'absolute' },
   controls: { justifyContent: 'space-between', padding: space.md, pointerEvents: 'box-none' },
   buttons: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },

@@ -3,6 +3,7 @@ import { Refusal, type Cover, type UploadedImage } from '@hereabouts/common';
 import type { Session } from '../../../core/session';
 import type { PreparedPhoto } from '../../../services/photos/prepare';
 import type { UploadControls } from '../../../services/photos/upload';
+import { justUploadedStore, type CoveredFile } from './justUploaded';
 
 /** Plain data, so it can be saved and sent after a restart. */
 export interface PhotoDraft extends PreparedPhoto {
@@ -12,13 +13,17 @@ export interface PhotoDraft extends PreparedPhoto {
 }
 
 export async function uploadPhoto(
-  { api, adapters }: Session,
-  { file, covers }: Pick<PhotoDraft, 'file' | 'covers'>,
+  session: Session,
+  { file, covers }: CoveredFile,
   controls: UploadControls,
 ): Promise<UploadedImage> {
+  const { api, adapters } = session;
   const uri = await adapters.photoFiles.find(file);
   if (!uri) throw new Refusal('image_unavailable');
-  return adapters.uploadMedia(api, { uri, covers }, controls);
+
+  const uploaded = await adapters.uploadMedia(api, { uri, covers }, controls);
+  justUploadedStore(session).setState({ [uploaded.imageUrl]: { file, covers } });
+  return uploaded;
 }
 
 export function discardPhoto({ adapters }: Session, { file }: PreparedPhoto): void {
