@@ -27,8 +27,10 @@ module.exports = {
     ],
     moduleNameMapper: {
       '^lucide-react-native/icons/(.+)$': `${lucideCommonJs}/icons/$1.js`,
-      // Its source, as Metro reads it: the worklets in its CommonJS build cannot be compiled.
+      // Their source, as Metro reads it: the worklets in their CommonJS builds cannot be compiled.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   })),
 };

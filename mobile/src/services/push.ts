@@ -22,8 +22,10 @@ export interface PushGateway {
   askPermission: () => Promise<void>;
 }
 
-export async function saveDeviceToken(api: Api, device: DeviceToken): Promise<void> {
+export async function registerDevice(api: Api, gateway: PushGateway): Promise<DeviceToken> {
+  const device = { token: await gateway.register(), platform: gateway.platform };
   await api.post('/device-tokens', device);
+  return device;
 }
 
 export async function resolvePush(api: Api, { id }: PushData): Promise<PushSubject> {

@@ -97,7 +97,7 @@ test('posts go on while a push hangs', async () => {
   await announcing;
 });
 
-test('a crowd is told once each, and while it is throttled a post leaves no work behind', async () => {
+test('a crowd is told once each, and while it is throttled a post reads none of it and leaves no work', async () => {
   const room = freshRoom();
   await sql`
     with crowd as (
@@ -116,7 +116,17 @@ test('a crowd is told once each, and while it is throttled a post leaves no work
   const tokens = server.sent.map(({ token }) => token).filter((token) => token.startsWith('crowd'));
   expect([tokens.length, new Set(tokens).size]).toEqual([1050, 1050]);
 
-  await server.post(room);
-  await server.post(freshRoom());
+  await sql`analyze favorites`.execute(server.db);
+  for (const geohash of [room, freshRoom()]) {
+    await server.db.transaction().execute(async (tx) => {
+      const followersRead = sql`
+        select seq_tup_read + idx_tup_fetch from pg_stat_xact_user_tables where relname = 'favorites'
+      `;
+      const before = await followersRead.execute(tx);
+      const post = { geohash, seq: 2, revision: 2, text: 'Hello', createdAt: server.clock.now() };
+      await tx.insertInto('messages').values(post).execute();
+      expect(await followersRead.execute(tx)).toEqual(before);
+    });
+  }
   expect(await server.rowsOf('unannounced_posts')).toEqual([]);
 });

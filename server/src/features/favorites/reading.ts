@@ -9,19 +9,7 @@ import {
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../core/database/connect';
 
-// Stops at the cap, so a crowded room costs no more than a lively one.
-const unreadCount = sql<number>`(
-  select count(*) from (
-    select from messages
-    where messages.geohash = favorites.geohash
-      and seq > last_read_seq
-      and status = 'visible'
-      and author_id is distinct from user_id
-      and (author_id in (select blocked_id from blocks where blocker_id = user_id)) is not true
-    order by seq desc
-    limit ${sql.lit(LIMITS.unreadCount)}
-  ) unread
-)`;
+const unreadCount = sql<number>`count_unread(favorites, ${LIMITS.unreadCount})`;
 
 export async function readFavorites(db: Database, userId: string): Promise<Favorite[]> {
   const rows = await selectFavorites(db, userId).execute();

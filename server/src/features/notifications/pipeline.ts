@@ -14,36 +14,38 @@ import { dropLapsedTurns } from './throttle';
 
 const JOB = 'announce-posts';
 
+const discardNotes = sql`delete from unannounced_posts`;
+
+// One statement, so a note is never gone before its job exists.
+const queueNotes = sql`
+  with notes as (${discardNotes} returning *), jobs as (
+    select
+      ${JOB}::text as identifier,
+      json_build_object('id', gen_random_uuid(), 'geohash', geohash, 'seq', min(seq)) as payload
+    from notes
+    group by geohash
+  )
+  select graphile_worker.add_jobs(
+    array_agg(json_populate_record(null::graphile_worker.job_spec, to_json(jobs)))
+  )
+  from jobs
+  having count(*) > 0
+`;
+
 export function startNotifications(http: Http, core: Core, live: Live, sender?: PushSender): void {
-  live.onJoin((userId, geohash) => rememberLastArea(core.db, userId, geohash));
+  const { db, jobs, clock, log } = core;
+  live.onJoin((userId, geohash) => rememberLastArea(db, userId, geohash));
+  jobs.repeat('sweep-push-throttle', '* * * * *', () => dropLapsedTurns(core));
+  if (sender) {
+    jobs.define<News>(JOB, (news) => announce(core, { sender, lookingAt: live.lookingAt }, news));
+  }
 
-  core.jobs.define<News>(JOB, async (news) => {
-    if (sender) await announce(core, { sender, lookingAt: live.lookingAt }, news);
+  const takeNotes = coalesce(log, async () => {
+    await (sender ? queueNotes : discardNotes).execute(db);
   });
-  core.jobs.repeat('sweep-push-throttle', '* * * * *', () => dropLapsedTurns(core));
-
-  const stop = core.clock.every(
-    SECOND,
-    coalesce(core.log, () => queueNews(core)),
-  );
+  const stop = clock.every(SECOND, takeNotes);
   http.addHook('preClose', (done) => {
     stop();
     done();
   });
-}
-
-/** One statement, so a note is never gone before its job exists. */
-async function queueNews({ db, clock }: Core): Promise<void> {
-  await sql`
-    with notes as (delete from unannounced_posts returning *)
-    select graphile_worker.add_job(
-      ${JOB}, json_build_object('id', gen_random_uuid(), 'geohash', geohash, 'seq', seq)
-    )
-    from (select geohash, min(seq) as seq from notes group by geohash) room
-    cross join lateral (
-      select from reachable_followers
-      where geohash = room.geohash and quiet_until <= ${clock.now()}
-      limit 1
-    ) anyone
-  `.execute(db);
 }

@@ -5,6 +5,8 @@ import type { Core } from '../../core/core';
 
 /** A post older than this is no longer news, which is also what ends a job's retries. */
 const NEWS_LIFETIME = HOUR;
+/** Bounds a late retry in a busy room. It is more than one author can post in that hour. */
+const POSTS_CONSIDERED = 1000;
 
 /** The posts of one room from a `seq` on. */
 export interface News {
@@ -35,21 +37,23 @@ export async function findDevices(
 ): Promise<Device[]> {
   const stale = new Date(clock.now().getTime() - NEWS_LIFETIME);
   const { rows } = await sql<Device>`
-    select distinct user_id, language, token, platform
-    from reachable_followers follower
-    join device_tokens using (user_id)
-    cross join lateral (
-      select from messages
-      where geohash = ${news.geohash}
-        and seq >= greatest(${news.seq}, last_read_seq + 1)
-        and created_at >= greatest(${stale}, quiet_until)
-        and status = 'visible'
-        and author_id is distinct from user_id
-        and not exists (select from blocks where blocker_id = user_id and blocked_id = author_id)
+    with posts as materialized (
+      select author_id, seq, created_at from messages
+      where geohash = ${news.geohash} and seq >= ${news.seq} and status = 'visible'
       order by seq desc
-      limit 1
-    ) newest
-    where geohash = ${news.geohash} and user_id = any(${userIds})
+      limit ${POSTS_CONSIDERED}
+    )
+    select distinct user_id, language, token, platform
+    from reachable_followers join device_tokens using (user_id)
+    where geohash = ${news.geohash}
+      and user_id = any(${userIds})
+      and exists (
+        select from posts
+        where seq > last_read_seq
+          and created_at >= greatest(${stale}, quiet_until)
+          and author_id is distinct from user_id
+          and not exists (select from blocks where blocker_id = user_id and blocked_id = author_id)
+      )
   `.execute(db);
   return rows;
 }

@@ -1,16 +1,15 @@
 // The star in a chat's header, which follows or drops its area.
-import type { Area } from '@hereabouts/common';
+import { LIMITS, Refusal, type Area, type Geohash } from '@hereabouts/common';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, showToast } from '../../../components/ui';
+import { IconButton, showFailure, showToast } from '../../../components/ui';
 import { useConnection } from '../../../core/network';
 import { useTheme } from '../../../core/theme';
 import { useAskForPushes } from '../../notifications';
 import { useEditFavorites } from '../hooks/useEditFavorites';
 import { useFavorites } from '../hooks/useFavorites';
 import { useUnstar } from '../hooks/useUnstar';
-import type { Starred } from '../store/edits';
 import { RenameDialog } from './RenameDialog';
 
 export function FavoriteStar({ area: { geohash, precision } }: { area: Area }) {
@@ -21,20 +20,20 @@ export function FavoriteStar({ area: { geohash, precision } }: { area: Area }) {
   const { mutate: edit } = useEditFavorites();
   const unstar = useUnstar();
   const askForPushes = useAskForPushes();
-  const [naming, setNaming] = useState<Starred>();
+  const [naming, setNaming] = useState<Geohash>();
   const favorite = favorites.find((other) => other.geohash === geohash);
 
-  function welcome(added: Starred | undefined) {
+  function star() {
+    if (favorites.length >= LIMITS.favorites) {
+      showFailure(new Refusal('favorites_full'));
+      return;
+    }
+    edit({ kind: 'add', geohash, precision });
     askForPushes();
     showToast({
       text: t('favorites.added'),
-      action: { label: t('favorites.nameIt'), onPress: () => setNaming(added) },
+      action: { label: t('favorites.nameIt'), onPress: () => setNaming(geohash) },
     });
-  }
-
-  function toggle() {
-    if (favorite) unstar(favorite);
-    else edit({ kind: 'add', geohash, precision }, { onSuccess: welcome });
   }
 
   return (
@@ -45,9 +44,12 @@ export function FavoriteStar({ area: { geohash, precision } }: { area: Area }) {
         tone={favorite ? 'accent' : 'secondary'}
         fill={favorite ? colors.decoration : 'none'}
         disabled={offline}
-        onPress={toggle}
+        onPress={() => (favorite ? unstar(favorite) : star())}
       />
-      <RenameDialog favorite={naming} onClose={() => setNaming(undefined)} />
+      <RenameDialog
+        favorite={favorites.find((other) => other.geohash === naming)}
+        onClose={() => setNaming(undefined)}
+      />
     </>
   );
 }

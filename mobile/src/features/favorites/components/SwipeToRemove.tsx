@@ -29,7 +29,8 @@ export function SwipeToRemove({ enabled, onRemove, children }: Props) {
       onSwipeableOpen={onRemove}
       childrenContainerStyle={styles.row}
     >
-      {children(swiping)}
+      {/* Taking the touch ends the press that the swipe began as. */}
+      <View onMoveShouldSetResponderCapture={() => swiping}>{children(swiping)}</View>
     </Swipeable>
   );
 }

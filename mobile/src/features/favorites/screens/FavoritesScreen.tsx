@@ -6,7 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
@@ -39,7 +39,7 @@ export function FavoritesScreen() {
   );
 
   const tools = kept > 0 && (
-    <>
+    <View style={styles.tools}>
       <Text variant="small" tone="muted">
         {t('favorites.kept', { kept, most: LIMITS.favorites })}
       </Text>
@@ -51,7 +51,7 @@ export function FavoritesScreen() {
         onPress={() => setWantsToEdit(!editing)}
         style={styles.edit}
       />
-    </>
+    </View>
   );
 
   const header = (
@@ -91,6 +91,14 @@ function NoFavorites() {
 }
 
 const styles = StyleSheet.create({
+  // With large text they stack, and leave the title its room.
+  tools: {
+    maxWidth: '55%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   edit: { marginLeft: space.xs, marginRight: -space.md, paddingHorizontal: space.md },
   explore: { alignSelf: 'center' },
 });

@@ -5,6 +5,8 @@ import { perSession } from '../../../core/session';
 import { changeFavorite, FAVORITES_KEY } from '../../../services/favorites';
 
 const PAUSE = 10 * SECOND;
+/** A member who sees a badge is waiting for it to go. */
+const PAUSE_UNDER_BADGE = SECOND / 2;
 
 export const readMarks = perSession(({ api, queries }) => {
   const shown = new Map<Geohash, number>();
@@ -33,17 +35,13 @@ export const readMarks = perSession(({ api, queries }) => {
     );
   }
 
-  /** Says whether there was anything to send. */
-  function send(): boolean {
-    const behind = queries.getQueryData<Favorite[]>(FAVORITES_KEY)?.filter(isBehind) ?? [];
-    for (const favorite of behind) void advance(favorite).then(record);
-    return behind.length > 0;
-  }
-
-  function flush() {
+  /** Returns the favourites that it sends a mark for. */
+  function flush(): Favorite[] {
     clearTimeout(pause);
     pause = undefined;
-    send();
+    const behind = queries.getQueryData<Favorite[]>(FAVORITES_KEY)?.filter(isBehind) ?? [];
+    for (const favorite of behind) void advance(favorite).then(record);
+    return behind;
   }
 
   return {
@@ -52,7 +50,11 @@ export const readMarks = perSession(({ api, queries }) => {
     note(geohash: Geohash, seq: number): void {
       if (seq <= (shown.get(geohash) ?? 0)) return;
       shown.set(geohash, seq);
-      if (pause === undefined && send()) pause = setTimeout(flush, PAUSE);
+      if (pause !== undefined) return;
+
+      const sent = flush();
+      const hasBadge = sent.some(({ unreadCount }) => unreadCount > 0);
+      if (sent.length > 0) pause = setTimeout(flush, hasBadge ? PAUSE_UNDER_BADGE : PAUSE);
     },
 
     /** Brings a list fresh from the server up to what this phone has shown. */

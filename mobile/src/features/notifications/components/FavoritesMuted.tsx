@@ -14,7 +14,7 @@ export function FavoritesMuted() {
   const remedy = usePushRemedy();
 
   if (remedy) return <Banner icon={BellOff} text={t('notifications.offOnPhone')} action={remedy} />;
-  if (notifyFavorites || status !== 'granted') return null;
+  if (notifyFavorites || status !== 'on') return null;
   return (
     <Banner
       icon={BellOff}

@@ -52,7 +52,7 @@ export function NotificationToggles() {
       />
       {status !== 'unknown' && (
         <ListRow
-          icon={status === 'granted' ? Bell : BellOff}
+          icon={status === 'on' ? Bell : BellOff}
           label={t(`notifications.status.${status}`)}
           value={remedy?.label}
           onPress={remedy?.onPress}

@@ -1,30 +1,28 @@
 // Whether a push can reach this phone, and the step that would let it.
-import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useSession, type Session } from '../../../core/session';
+import { useSession } from '../../../core/session';
 import { aboutQuery } from '../../../services/about';
-import type { PushPermission } from '../../../services/push';
+import { permissionQuery, registrationQuery } from '../store/queries';
 
-export type PushStatus = PushPermission | 'noRelay' | 'noCredentials' | 'unknown';
+type PushStatus =
+  'unknown' | 'noRelay' | 'noCredentials' | 'unasked' | 'blocked' | 'unregistered' | 'on';
 
-function permissionQuery({ adapters }: Session) {
-  return queryOptions({
-    queryKey: ['pushPermission'],
-    queryFn: adapters.push?.permission ?? skipToken,
-    // It may have changed in the system's settings each time the app returns.
-    staleTime: 0,
-  });
-}
-
+/** Also registers this phone as soon as pushes are allowed. */
 export function usePushStatus(): PushStatus {
   const session = useSession();
   const { data: about } = useQuery(aboutQuery(session.api));
-  const { data: permission } = useQuery(permissionQuery(session));
+  const { data: permission = 'unknown' } = useQuery(permissionQuery(session));
+  const registration = useQuery({
+    ...registrationQuery(session),
+    enabled: about?.pushAvailable === true && permission === 'granted',
+  });
 
   if (!about) return 'unknown';
   if (!about.pushAvailable) return 'noRelay';
   if (!session.adapters.push) return 'noCredentials';
-  return permission ?? 'unknown';
+  if (permission !== 'granted') return permission;
+  return registration.isFetched && !registration.data ? 'unregistered' : 'on';
 }
 
 /** Opens the system's prompt, unless it has been answered or no push could come anyway. */
@@ -42,11 +40,18 @@ export function useAskForPushes(): () => void {
 
 export function usePushRemedy(): { label: string; onPress: () => void } | null {
   const { t } = useTranslation();
-  const { adapters } = useSession();
-  const status = usePushStatus();
+  const session = useSession();
   const ask = useAskForPushes();
+  const register = () => void session.queries.invalidateQueries(registrationQuery(session));
 
-  if (status === 'unasked') return { label: t('notifications.turnOn'), onPress: ask };
-  if (status !== 'blocked') return null;
-  return { label: t('common.openSettings'), onPress: adapters.openSettings };
+  switch (usePushStatus()) {
+    case 'unasked':
+      return { label: t('notifications.turnOn'), onPress: ask };
+    case 'blocked':
+      return { label: t('common.openSettings'), onPress: session.adapters.openSettings };
+    case 'unregistered':
+      return { label: t('common.retry'), onPress: register };
+    default:
+      return null;
+  }
 }
