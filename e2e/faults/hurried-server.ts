@@ -7,12 +7,11 @@ import { RELEASE_SETTINGS } from '@hereabouts/server/tools/server-process';
 
 const SPEED = 2000;
 
-const { DATABASE_URL, DATA_FOLDER, HOST, PORT } = process.env;
 const started = Date.now();
 const server = await createServer(
-  { ...RELEASE_SETTINGS, DATABASE_URL, HOST, PORT: Number(PORT) },
+  { ...RELEASE_SETTINGS, ...process.env, PORT: Number(process.env.PORT) },
   {
-    ...createStandIns({ dataFolder: DATA_FOLDER }),
+    ...createStandIns({ dataFolder: process.env.DATA_FOLDER }),
     clock: { ...systemClock, now: () => new Date(started + SPEED * (Date.now() - started)) },
     log: createLog(),
     redirectUris: [],

@@ -141,7 +141,10 @@ test(`through cuts, lost answers and crashes, every phone ends equal to the data
     }
 
     // A last cut ends the wait for answers that were lost.
-    for (const { proxy } of phones) ((proxy.faults.active = false), proxy.cut());
+    for (const { proxy } of phones) {
+      proxy.faults.active = false;
+      proxy.cut();
+    }
     await pause(50);
     for (const phone of phones) phone.realtime.connect();
     await expect.poll(() => phones.flatMap(unanswered)).toEqual([]);

@@ -57,15 +57,15 @@ test('the list follows a burst, but never moves a reader who scrolled up', async
   await restingPlace(app, 'Message 405');
 
   await timeline(app).evaluate((list) => list.scrollBy(0, -700));
-  const before = await restingPlace(app, 'Message 395');
+  const before = await restingPlace(app, 'Message 394');
   await fillRoom(server, 3, { first: 406 });
   await expect(jumpButton(app)).toHaveText('3');
-  expect(await restingPlace(app, 'Message 395')).toBeCloseTo(before, -0.5);
+  expect(await restingPlace(app, 'Message 394')).toBeCloseTo(before, -0.5);
 
   // More than the window takes below a reader.
   await fillRoom(server, 520, { first: 409 });
   await expect(jumpButton(app)).toHaveText('99+');
-  expect(await restingPlace(app, 'Message 395')).toBeCloseTo(before, -0.5);
+  expect(await restingPlace(app, 'Message 394')).toBeCloseTo(before, -0.5);
   await jumpButton(app).click();
   await expect(row(app, 'Message 928')).toBeInViewport(whole);
   await restingPlace(app, 'Message 928');

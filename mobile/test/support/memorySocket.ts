@@ -26,7 +26,8 @@ export function memorySocket() {
 
   return {
     handlers,
-    emit: (event: string, ...payload) => void events.emit(event, ...payload),
+    /** Lost while the link is down. */
+    emit: (event: string, ...payload) => void (up && events.emit(event, ...payload)),
     setReachable(value: boolean) {
       reachable = value;
       setLink({ up: value });

@@ -1,6 +1,6 @@
 // The one long-press sheet for the whole list, and the report sheet that it leads to.
 import type { Area, Message } from '@hereabouts/common';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListGroup, ListRow, Sheet, Text } from '../../../components/ui';
@@ -25,10 +25,16 @@ export function ActionsSheet({ area, pressed, onClose }: Props) {
   const [reportedId, setReportedId] = useState<string | null>(null);
   const message = useMessage(area.geohash, pressed);
   const actions = useMessageActions(message, setReportedId);
+  const open = actions.length > 0;
+
+  // The message was deleted meanwhile, or its author blocked.
+  useEffect(() => {
+    if (pressed && !open) onClose();
+  }, [pressed, open, onClose]);
 
   return (
     <>
-      <Sheet open={actions.length > 0} onClose={onClose} label={t('chat.actions.title')}>
+      <Sheet open={open} onClose={onClose} label={t('chat.actions.title')}>
         {message && <Reminder message={message} />}
         <ListGroup>
           {actions.map(({ run, ...row }) => (

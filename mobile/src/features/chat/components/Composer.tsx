@@ -7,7 +7,7 @@ import { TextInput, View } from 'react-native';
 import { IconButton, Text } from '../../../components/ui';
 import { useConnection } from '../../../core/network';
 import { makeStyles, radius, space, TOUCH_TARGET, typeScale, useTheme } from '../../../core/theme';
-import { errorText } from '../../../i18n';
+import { useErrorText } from '../../../i18n';
 import { AttachPhotoButton } from '../../photos';
 import { useMessage } from '../hooks/useChat';
 import { useComposer } from '../hooks/useComposer';
@@ -19,10 +19,11 @@ const COUNT_FROM = LIMITS.messageLength - 100;
 
 export function Composer({ area }: { area: Area }) {
   const { t } = useTranslation();
+  const errorText = useErrorText();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const connection = useConnection();
-  const { text, replyTo, refusal, type, cancelReply, send, sendPhoto } = useComposer(area);
+  const { text, replyTo, refusal, type, cancelReply, send, attaching } = useComposer(area);
   const quoted = useMessage(area.geohash, replyTo);
 
   const offline = connection === 'offline';
@@ -56,8 +57,8 @@ export function Composer({ area }: { area: Area }) {
         <AttachPhotoButton
           area={area}
           disabled={offline}
-          getCaption={() => text}
-          onSend={sendPhoto}
+
+          {...attaching}
         />
         <TextInput
           ref={input}

@@ -3,7 +3,6 @@ import type { Area } from '@hereabouts/common';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner, EmptyState, FailedState } from '../../../components/ui';
@@ -11,8 +10,6 @@ import { useConnection } from '../../../core/network';
 import { BusierRangeHint } from '../../map';
 import { useChat, useRoomLog, useUnsent, useVisitStatus } from '../hooks/useChat';
 import { useLooking } from '../hooks/useLooking';
-import type { MessageRef } from '../sync/roomLog';
-import { ActionsSheet } from './ActionsSheet';
 import { LoadingRows } from './LoadingRows';
 import { Timeline } from './Timeline';
 
@@ -24,7 +21,6 @@ export function Conversation({ area }: { area: Area }) {
   const log = useRoomLog(area.geohash);
   const unsent = useUnsent(area.geohash);
   const failure = useVisitStatus(area, 'failure');
-  const [pressed, setPressed] = useState<MessageRef | null>(null);
   const failed = failure !== null && connection === 'online';
 
   if (log?.messages.length || log?.floor || unsent.length > 0) {
@@ -37,14 +33,7 @@ export function Conversation({ area }: { area: Area }) {
             action={{ label: t('common.retry'), onPress: revisit }}
           />
         )}
-        <Timeline
-          area={area}
-          log={log}
-          unsent={unsent}
-          looking={looking}
-          onShowActions={setPressed}
-        />
-        <ActionsSheet area={area} pressed={pressed} onClose={() => setPressed(null)} />
+        <Timeline area={area} log={log} unsent={unsent} looking={looking} />
       </>
     );
   }

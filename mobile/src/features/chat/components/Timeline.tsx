@@ -2,7 +2,7 @@
 import type { Area } from '@hereabouts/common';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../../core/network';
 import { useMe } from '../../../core/session';
@@ -15,6 +15,7 @@ import { useRowTaps } from '../hooks/useRowTaps';
 import { rowsOf, unseenCount, type Row } from '../rules/rows';
 import type { Unsent } from '../sync/outbox';
 import type { MessageRef, RoomLog } from '../sync/roomLog';
+import { ActionsSheet } from './ActionsSheet';
 import { Arrivals } from './Arrivals';
 import { DayHeading } from './DayHeading';
 import { JumpToLatest } from './JumpToLatest';
@@ -22,6 +23,8 @@ import { MessageRow } from './MessageRow';
 import { TimelineStart } from './TimelineStart';
 import { UnsentRow } from './UnsentRow';
 
+// What the list draws ahead on a phone. In a browser it would draw twice as much.
+const DRAW_DISTANCE = 250;
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 
 interface Props {
@@ -29,23 +32,24 @@ interface Props {
   log: RoomLog | null;
   unsent: Unsent[];
   looking: boolean;
-  onShowActions: (message: MessageRef) => void;
 }
 
-export function Timeline({ area, log, unsent, looking, onShowActions }: Props) {
+export function Timeline({ area, log, unsent, looking }: Props) {
   const { openRoom } = useChat();
   const me = useMe();
   const now = useNow();
   const online = useConnection() === 'online';
   const rows = useMemo(() => rowsOf(log, unsent), [log, unsent]);
 
+  const [pressed, setPressed] = useState<MessageRef | null>(null);
   const { follower, following, seenSeq, onViewableItemsChanged } = useReadingPlace(log);
   const { attach, hold, goToRow, goToNewest, listProps } = follower;
   const { goToOriginal, seeking, litId } = useGoToOriginal(area.geohash, goToRow);
-  const taps = useRowTaps({ showActions: onShowActions, showOriginal: goToOriginal, unfold: hold });
+  const taps = useRowTaps({ showActions: setPressed, showOriginal: goToOriginal, unfold: hold });
   const older = useMutation({ mutationFn: () => openRoom.loadOlder() });
 
-  const readerAt = following && !seeking ? null : seenSeq;
+  // In a crowd, the window would otherwise be trimmed from under a search or the open sheet.
+  const readerAt = following && !seeking && !pressed ? null : seenSeq;
   useEffect(() => openRoom.placeReader(readerAt), [openRoom, readerAt]);
 
   const markRead = useMarkRead(area);
@@ -76,12 +80,15 @@ export function Timeline({ area, log, unsent, looking, onShowActions }: Props) {
         <FlashList
           ref={attach}
           testID="timeline"
+          tabIndex={0}
           data={rows}
           renderItem={renderRow}
           keyExtractor={keyOf}
           getItemType={kindOf}
+          drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={FROM_THE_BOTTOM}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           onStartReached={() => log?.floor && online && older.mutate()}
           onStartReachedThreshold={1}
           ListHeaderComponent={
@@ -96,13 +103,14 @@ export function Timeline({ area, log, unsent, looking, onShowActions }: Props) {
           {...listProps}
         />
       </Arrivals>
-      {readerAt !== null && (
+      {(!following || seeking) && (
         <JumpToLatest
           unseen={unseenCount(log, seenSeq, me.id)}
           busy={seeking}
           onPress={goToNewest}
         />
       )}
+      <ActionsSheet area={area} pressed={pressed} onClose={() => setPressed(null)} />
     </View>
   );
 }

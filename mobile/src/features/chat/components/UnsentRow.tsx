@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { Text, Touchable } from '../../../components/ui';
 import { useMe, useSession } from '../../../core/session';
 import { space, TOUCH_TARGET } from '../../../core/theme';
-import { errorText } from '../../../i18n';
+import { useErrorText } from '../../../i18n';
 import { UnsentPhoto } from '../../photos';
 import { useChat, useMessage } from '../hooks/useChat';
 import { spansOf } from '../rules/text';
@@ -29,6 +29,7 @@ interface Props {
 export const UnsentRow = memo(function UnsentRow({ unsent, online }: Props) {
   const { clientId, area, text, photo, replyTo, failure } = unsent;
   const { t } = useTranslation();
+  const errorText = useErrorText();
   const { id, username, photoUrl } = useMe();
   const session = useSession();
   const { outbox } = useChat();

@@ -15,7 +15,7 @@ const textMessageSchema = messageTextSchema.refine(
 
 export function useComposer(area: Area) {
   const session = useSession();
-  const { outbox } = useChat();
+  const { outbox, openRoom } = useChat();
   const drafts = draftsStore(session);
   const draft = useStore(drafts, (all) => all[area.geohash] ?? NO_DRAFT);
   const [refusal, setRefusal] = useState<string>();
@@ -28,12 +28,18 @@ export function useComposer(area: Area) {
     changeDraft(session, area.geohash, NO_DRAFT);
   }
 
+  const attaching = {
+    getCaption: () => current().text,
+    onSend: (photo: PhotoDraft, caption: string) => dispatch(caption, photo),
+  };
+
   return {
     ...draft,
     /** Why the draft cannot be sent as it is. */
     refusal,
 
     type: (text: string) => {
+      openRoom.noteTyping();
       setRefusal(undefined);
       changeDraft(session, area.geohash, { text });
     },
@@ -46,6 +52,6 @@ export function useComposer(area: Area) {
       if (checked.success) dispatch(checked.data);
       else setRefusal(checked.error.issues[0]?.message);
     },
-    sendPhoto: (photo: PhotoDraft, caption: string) => dispatch(caption, photo),
+    attaching,
   };
 }

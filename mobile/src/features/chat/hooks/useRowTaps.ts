@@ -1,7 +1,7 @@
 // What the taps on a row do. It is one lasting object, so that it never makes a row draw again.
 import type { Message } from '@hereabouts/common';
 import { useNavigation } from '@react-navigation/native';
-import { selectionAsync } from 'expo-haptics';
+import { impactAsync, selectionAsync } from 'expo-haptics';
 import { useMemo } from 'react';
 import { Linking } from 'react-native';
 import { showFailure } from '../../../components/ui';
@@ -29,9 +29,12 @@ export function useRowTaps({
 
   return useMemo(
     () => ({
-      showActions,
       showOriginal,
       unfold,
+      showActions(message) {
+        showActions(message);
+        void impactAsync();
+      },
       showPhoto({ imageUrl, imageWidth: width, imageHeight: height, imageAlt: alt }) {
         if (imageUrl && width && height)
           navigation.navigate('PhotoViewer', { imageUrl, width, height, alt });

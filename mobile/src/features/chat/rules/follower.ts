@@ -38,7 +38,7 @@ export function createFollower(onChange: (following: boolean) => void) {
       const index = list?.props.data?.findIndex((row) => row.key === key) ?? -1;
       follow(false);
       travelling = true;
-      await list?.scrollToIndex({ index, viewPosition: 0.4 });
+      await list?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
       travelling = false;
       followIfAtEnd();
     },

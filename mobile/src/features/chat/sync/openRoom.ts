@@ -28,7 +28,7 @@ export function createOpenRoom(link: Pick<Session, 'api' | 'realtime'>, rooms: R
   function endVisit(): void {
     visit?.end();
     visit = null;
-    status.setState({ ...NO_NEWS, geohash: area?.geohash });
+    status.setState(NO_NEWS);
   }
 
   // Joining counts as looking, so a member who is away stays out until they return.
@@ -51,6 +51,7 @@ export function createOpenRoom(link: Pick<Session, 'api' | 'realtime'>, rooms: R
   return {
     status,
     revisit,
+    noteTyping: () => visit?.noteTyping(),
 
     look(at: Area): void {
       [area, looking] = [at, true];
@@ -65,6 +66,7 @@ export function createOpenRoom(link: Pick<Session, 'api' | 'realtime'>, rooms: R
       endVisit();
       rooms.update(area.geohash, (log) => keepNewest(log, KEPT));
       [area, readerAt] = [null, null];
+      status.setState({ geohash: undefined });
       stopLooking('leave');
     },
 

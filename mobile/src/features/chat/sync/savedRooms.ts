@@ -40,14 +40,13 @@ export function openSavedRooms(storage: Session['storage']) {
     });
   }
 
+  keepOnly(index.rooms);
+
   return {
     epoch: () => index.epoch,
     list: (): Geohash[] => index.rooms,
 
-    load: (geohash: Geohash) =>
-      index.rooms.some((saved) => saved === geohash)
-        ? (parse(ROOM_PREFIX + geohash) as RoomLog | null)
-        : null,
+    load: (geohash: Geohash) => parse(ROOM_PREFIX + geohash) as RoomLog | null,
 
     save(geohash: Geohash, log: RoomLog): void {
       storage.setItem(ROOM_PREFIX + geohash, JSON.stringify(keepNewest(log, MOST.messagesEach)));

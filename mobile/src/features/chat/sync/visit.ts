@@ -1,14 +1,12 @@
 // One stay in a room on one unbroken link: join, catch up, then follow the live events.
 import { Refusal, SECOND, type Area, type Message } from '@hereabouts/common';
-import throttle from 'es-toolkit/compat/throttle';
 import type { Session } from '../../../core/session';
 import { fetchAuthors, fetchChanges, fetchHistory } from '../../../services/messages';
 import { authorIdsIn, withCurrentAuthors } from './authors';
+import { createPace } from './pace';
 import { advanced, fromNewestPage, merge, withOlderPage, withOwnVote, type Step } from './roomLog';
 import type { Rooms } from './rooms';
 
-/** A quiet room shows a message at once. A busy one is redrawn this often, and no more. */
-const REDRAW_INTERVAL = 250;
 const LONGEST_BACKOFF = 30 * SECOND;
 
 export interface VisitStatus {
@@ -42,25 +40,25 @@ export function startVisit(
   let waiting: Step[] = [];
   let olderPage: Promise<void> | undefined;
 
-  const applyWaiting = throttle(() => {
+  const pace = createPace(() => {
     if (!reading) rooms.update(geohash, ...waiting.splice(0), bound);
-  }, REDRAW_INTERVAL);
+  });
 
-  function hear(from: string | undefined, step: Step): void {
+  function hear(from: string | undefined, step: Step, newMessages = 0): void {
     if (from !== geohash) return;
     waiting.push(step);
-    if (!reading) applyWaiting();
+    if (!reading) pace.request(newMessages);
   }
 
   function finishReading(): void {
     reading = false;
-    if (waiting.length > 0) applyWaiting();
+    if (waiting.length > 0) pace.drawNow();
   }
 
   const subscriptions = [
     realtime.on('message:new', (...messages) => {
       const revision = Math.max(...messages.map((message) => message.revision));
-      hear(messages[0]?.geohash, (log) => advanced(log, messages, revision));
+      hear(messages[0]?.geohash, (log) => advanced(log, messages, revision), messages.length);
     }),
     // An update may overtake earlier posts, so it does not move the cursor.
     realtime.on('message:update', (...messages) => {
@@ -126,6 +124,7 @@ export function startVisit(
   }
 
   return {
+    noteTyping: pace.noteTyping,
     loadOlder: () => (olderPage ??= readOlderPage().finally(() => (olderPage = undefined))),
 
     /** Repeats an acknowledgement after the read under way, which may replace the window. */
@@ -134,7 +133,7 @@ export function startVisit(
     },
 
     end(): void {
-      applyWaiting.flush();
+      pace.drawNow();
       ending.abort();
       clearTimeout(retry);
       subscriptions.forEach((unsubscribe) => unsubscribe());
