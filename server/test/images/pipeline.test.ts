@@ -177,6 +177,13 @@ describe('refusals', () => {
     return heic;
   }
 
+  // As when a phone's file loses its last tiles: what is left of it still decodes.
+  function heicPromisingMore() {
+    const heic = heicCard();
+    heic.writeUInt32BE(heic.length, heic.indexOf('mdat') - 4);
+    return heic;
+  }
+
   test.each([
     ['an empty file', 'image_unsupported', () => Buffer.alloc(0)],
     ['text', 'image_unsupported', () => Buffer.from('Not a picture')],
@@ -191,6 +198,8 @@ describe('refusals', () => {
     ],
     ['a truncated PNG', 'image_damaged', () => cutShort(grainy().png().toBuffer())],
     ['a truncated HEIC', 'image_damaged', () => cutShort(heicCard())],
+    ['a HEIC that ends early', 'image_damaged', heicPromisingMore],
+    ['a PNG a million pixels wide', 'image_too_many_pixels', () => pngClaiming(1_000_000, 8)],
     ['a PNG just over the limit', 'image_too_many_pixels', () => pngClaiming(10_000, 5001)],
     ['a PNG of 10 gigapixels', 'image_too_many_pixels', () => pngClaiming(100_000, 100_000)],
     ['a HEIC of 100 megapixels', 'image_too_many_pixels', () => heicClaiming(10_000, 10_000)],

@@ -4,6 +4,8 @@ import sharp, { type Metadata } from 'sharp';
 import { heicToJpeg } from './heic';
 
 const TIMEOUT_SECONDS = 20;
+// Shrinking holds whole rows in memory, so one very wide strip could take gigabytes.
+const LONGEST_SIDE = 20_000;
 
 // No file is read twice, and the cache would keep uncovered pictures in memory.
 sharp.cache(false);
@@ -22,6 +24,12 @@ export async function decodePicture(bytes: Buffer): Promise<Pixels> {
 
   const header = await open(bytes).metadata().catch(refuseAsDamaged);
   if (header.width * header.height > LIMITS.imagePixels) throw new Refusal('image_too_many_pixels');
+  if (Math.max(header.width, header.height) > LONGEST_SIDE) {
+    throw new Refusal(
+      'image_too_many_pixels',
+      `An image's side has at most ${LONGEST_SIDE} pixels.`,
+    );
+  }
 
   if (format === 'heic') return decodePicture(await heicToJpeg(bytes, header));
   return readPixels(bytes, header).catch(refuseAsDamaged);

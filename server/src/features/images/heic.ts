@@ -4,6 +4,7 @@ import { Piscina } from 'piscina';
 import sharp, { type Metadata } from 'sharp';
 
 const TIMEOUT = 30 * SECOND;
+const MDAT = Buffer.from('mdat').readUInt32BE();
 
 interface Decoded extends Dimensions {
   data: Uint8ClampedArray;
@@ -20,6 +21,7 @@ const decoder = new Piscina<unknown, Decoded | undefined>({
 
 /** Upright and already shrunk, but still in the file's own colours. */
 export async function heicToJpeg(bytes: Buffer, { pagePrimary = 0, icc }: Metadata) {
+  if (isCutShort(bytes)) throw new Refusal('image_damaged');
   const decoded = await decoder.run(
     { bytes, index: pagePrimary, maxPixels: LIMITS.imagePixels },
     { signal: AbortSignal.timeout(TIMEOUT) },
@@ -33,6 +35,18 @@ export async function heicToJpeg(bytes: Buffer, { pagePrimary = 0, icc }: Metada
     .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
   return icc ? labelled(jpeg, icc) : jpeg;
+}
+
+// The decoder would leave the missing tiles blank. The file is a row of boxes that each start with
+// their length and name, and `mdat` holds the pixels.
+function isCutShort(file: Buffer): boolean {
+  for (let start = 0; start + 16 <= file.length;) {
+    const stated = file.readUInt32BE(start);
+    const length = stated === 1 ? Number(file.readBigUInt64BE(start + 8)) : stated;
+    if (file.readUInt32BE(start + 4) === MDAT) return start + length > file.length;
+    start += Math.max(length, 8);
+  }
+  return true;
 }
 
 // An iPhone's colours are Display P3, and look washed out if taken for sRGB. sharp cannot be told
