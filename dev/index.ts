@@ -1,11 +1,17 @@
 // The dev entry: the real app, with stand-ins for what a browser or a laptop lacks.
+/* eslint-disable @typescript-eslint/no-require-imports -- each side crashes if loaded on the other */
 import { registerRootComponent } from 'expo';
+import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
-import type { Root } from './app/browser/Root';
 
-// Required, not imported: each side loads modules that crash on the other.
-const side = (
-  Platform.OS === 'web' ? require('./app/browser/Root') : require('./app/phone/Root')
-) as { Root: typeof Root };
+interface Side {
+  Root: ComponentType;
+}
 
-registerRootComponent(side.Root);
+if (Platform.OS === 'web') {
+  const { Root } = require('./app/browser/Root') as Side;
+  registerRootComponent(Root);
+} else {
+  const { Root } = require('./app/phone/Root') as Side;
+  registerRootComponent(Root);
+}

@@ -9,12 +9,12 @@ export const ROOT = join(import.meta.dirname, '../..');
 const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 export function expo(project: string, args: string[], settings: Record<string, string> = {}) {
-  // A test runner's NODE_ENV would change what Babel makes.
-  const { NODE_ENV, ...inherited } = process.env;
   return promisify(execFile)(process.execPath, [EXPO, ...args], {
     cwd: resolve(ROOT, project),
     env: {
-      ...inherited,
+      ...process.env,
+      // A test runner's would change what Babel makes.
+      NODE_ENV: undefined,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DOTENV: '1',
