@@ -21,8 +21,9 @@ export async function readActivity(
       where "precision" = ${precision} and parent = any(${asked})
       union all
       select left(geohash, length(parent) + 1), amount
-      from activity_steps join unnest(${asked}::text[]) as parent on starts_with(geohash, parent)
-      where due_at <= ${clock.now()} and length(geohash) = ${precision}
+      from steps_due_by(${clock.now()})
+      join unnest(${asked}::text[]) as parent on starts_with(geohash, parent)
+      where length(geohash) = ${precision}
     ) as amounts
     group by cell
     having sum(amount) > 0

@@ -1,10 +1,12 @@
 // The map without a provider: only the cells, drawn by us.
 import { cellBounds } from '@hereabouts/common';
 import { useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { makeStyles } from '../../../core/theme';
+import { Text } from '../../../components/ui';
+import { makeStyles, space } from '../../../core/theme';
 import type { MapSurfaceProps } from '../../../services/mapSurface';
 import { fromScreen, northingOf, scaleOf, toScreen } from '../grid/projection';
 import { useGlidingCamera } from '../hooks/useGlidingCamera';
@@ -22,13 +24,15 @@ interface Wheel {
 export function BlankGrid({ ref, onTap, zoomLimits, ...view }: MapSurfaceProps) {
   const { camera, size } = view;
   const styles = useStyles();
-  const { moves, zoomAbout, flyTo } = useGlidingCamera({ camera, size, zoomLimits });
+  const { moves, caughtGlide, zoomAbout, flyTo } = useGlidingCamera({ camera, size, zoomLimits });
   useImperativeHandle(ref, () => ({ flyTo }));
 
   // One gesture for all cells: a cell's own press would also fire at the end of a drag.
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(({ x, y }) => onTap(fromScreen(x, y, camera.getState(), size)));
+    .onStart(({ x, y }) => {
+      if (!caughtGlide.get()) onTap(fromScreen(x, y, camera.getState(), size));
+    });
 
   // React Native's types know no wheel, though a browser's view reports it.
   const wheel = {
@@ -55,10 +59,12 @@ function Tiles({
   extent,
 }: Pick<MapSurfaceProps, 'camera' | 'size' | 'rows' | 'extent'>) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const now = useStore(camera);
   const scale = scaleOf(now.zoom);
   const { x, y } = toScreen({ lat: extent.n, lon: extent.w }, now, size);
   const degreesWide = extent.e - extent.w;
+  const inView = { left: -x, width: size.width };
 
   return (
     <View
@@ -82,6 +88,16 @@ function Tiles({
           </View>
         );
       })}
+      {extent.n === 90 && (
+        <Text variant="caption" tone="muted" center style={[styles.pole, inView, styles.above]}>
+          {t('map.northPole')}
+        </Text>
+      )}
+      {extent.s === -90 && (
+        <Text variant="caption" tone="muted" center style={[styles.pole, inView, styles.below]}>
+          {t('map.southPole')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -90,4 +106,11 @@ const useStyles = makeStyles(({ colors }) => ({
   window: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   tiles: { position: 'absolute', backgroundColor: colors.canvas },
   row: { flexDirection: 'row' },
+  pole: { position: 'absolute', paddingVertical: space.sm },
+  above: { bottom: '100%' },
+  below: {
+    top: '100%',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.borderStrong,
+  },
 }));

@@ -1,6 +1,7 @@
 // What a cell says on either surface: its code, its count and its marks.
 import Eye from 'lucide-react-native/icons/eye';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,22 +18,20 @@ export function CellLabel({ geohash, count, own, open, favorite, roomy }: DrawnC
   const { colors } = useTheme();
   const styles = useStyles();
   const marked = own || open;
+  const busy = count !== null && count > 0;
+  const crowded = !roomy && (marked || favorite);
   const Mark = own ? LocateFixed : Eye;
 
   return (
     <View collapsable={false} style={styles.label}>
-      <Text
-        mono
-        allowFontScaling={false}
-        tone={count ? 'default' : 'secondary'}
-        style={styles.text}
-      >
+      <Text mono allowFontScaling={false} tone={busy ? 'default' : 'secondary'} style={styles.text}>
         {geohash}
       </Text>
       <View style={styles.facts}>
         {marked && !roomy && <Mark size={MARK_SIZE} color={colors.text} />}
         {favorite && <Star size={MARK_SIZE} color={colors.accent} fill={colors.decoration} />}
-        {count !== null && count > 0 && (
+        {busy && !crowded && <MessageCircle size={10} strokeWidth={2.5} color={colors.text} />}
+        {busy && (
           <Text allowFontScaling={false} style={[styles.text, styles.strong]}>
             {count > LONGEST_COUNT ? `${LONGEST_COUNT}+` : count}
           </Text>

@@ -2,7 +2,9 @@
 import { parseAreaCode, parseAreaLink, type Area } from '@hereabouts/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Dialog, TextField } from '../../../components/ui';
+import { space } from '../../../core/theme';
 import { useAreaWords, useGoToArea } from '../../area';
 
 export function GoToCodeDialog({ open, onClose }: { open: boolean; onClose: () => void }) {
@@ -48,7 +50,9 @@ function CodeForm({ onArea }: { onArea: (area: Area) => void }) {
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />
-      <Button label={t('map.code.go')} onPress={submit} />
+      <Button label={t('map.code.go')} onPress={submit} style={styles.submit} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ submit: { marginTop: space.sm } });

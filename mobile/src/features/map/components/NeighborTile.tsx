@@ -33,7 +33,7 @@ export function NeighborTile({ geohash, direction, own, count, loading, onPress 
     <Touchable
       aria-label={facts.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: count ? shadeOf(count, colors) : colors.subtle }]}
+      style={[styles.tile, { backgroundColor: count ? shadeOf(count, colors) : colors.canvas }]}
     >
       {outline && (
         <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: outline }]} />
@@ -44,13 +44,7 @@ export function NeighborTile({ geohash, direction, own, count, loading, onPress 
       <Text variant="secondaryStrong" mono maxFontSizeMultiplier={LARGEST_CODE}>
         {geohash}
       </Text>
-      {loading && (
-        <Skeleton
-          width={56}
-          height={10}
-          style={[styles.skeleton, { backgroundColor: colors.borderStrong }]}
-        />
-      )}
+      {loading && <Skeleton width={56} height={10} style={styles.skeleton} />}
       {!loading && activity !== null && (
         <Text variant="caption" center>
           {activity}

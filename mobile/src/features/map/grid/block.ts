@@ -14,6 +14,8 @@ import { boundsInView, scaleOf, stretchAt } from './projection';
 const MOST_CELLS = 300;
 // At the equator a cell can be twice as wide as tall, and its code and count must still fit.
 const SMALLEST_CELL: Size = { width: TOUCH_TARGET, height: 32 };
+/** From this size, a cell has room for "Your area" in every language. */
+export const ROOMY_CELL: Size = { width: 84, height: 54 };
 
 /** Whole cells of one length. Its longitudes run on past the date line. */
 export interface Block extends Bounds {

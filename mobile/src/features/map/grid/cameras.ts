@@ -8,14 +8,14 @@ import {
   type Precision,
 } from '@hereabouts/common';
 import type { Camera, Size, ZoomLimits } from '../../../services/mapSurface';
-import { blockInView, cellDegrees, cellOnScreen, cellsOf } from './block';
+import { blockInView, cellDegrees, cellOnScreen, cellsOf, ROOMY_CELL } from './block';
 import { zoomOf } from './projection';
 
 // In points on screen.
-const COMFORTABLE_CELL = 78;
 const WIDEST_CELL = 400;
 const CONTROLS_CLEARANCE = 144;
-const NUDGE = 0.05;
+
+const ZOOM_NUDGE = 0.05;
 
 export function zoomLimits(size: Size, range: Precision): ZoomLimits {
   return { min: worldCamera(size).zoom, max: zoomOf(WIDEST_CELL / cellDegrees(range).lon) };
@@ -29,7 +29,8 @@ export function worldCamera({ width }: Size): Camera {
 export function cameraOn(cell: Geohash, size: Size): Camera {
   const center = cellCenter(cell);
   const { width, height } = cellOnScreen(cell.length, { ...center, zoom: 0 });
-  const zoom = Math.log2(COMFORTABLE_CELL / Math.sqrt(width * height));
+  const zoom =
+    Math.log2(Math.max(ROOMY_CELL.width / width, ROOMY_CELL.height / height)) + ZOOM_NUDGE;
   return closeEnoughFor(cell.length, { ...center, zoom }, size);
 }
 
@@ -75,5 +76,5 @@ export function cameraAfter(
 
 function closeEnoughFor(length: number, camera: Camera, size: Size): Camera {
   if (blockInView(camera, size, length).length === length) return camera;
-  return closeEnoughFor(length, { ...camera, zoom: camera.zoom + NUDGE }, size);
+  return closeEnoughFor(length, { ...camera, zoom: camera.zoom + ZOOM_NUDGE }, size);
 }

@@ -1,10 +1,10 @@
 // Between the globe and the screen. It is Mercator's projection, like Google's, except that it
-// stops stretching at 70°, so that the poles are on the map.
+// stops stretching at 60°, so that the poles are on the map.
 import type { Bounds, Point } from '@hereabouts/common';
 import type { Camera, Size } from '../../../services/mapSurface';
 
 const RADIAN = 180 / Math.PI;
-const LAST_STRETCH = 70;
+const LAST_STRETCH = 60;
 const SCALE_AT_ZOOM_0 = 256 / 360;
 
 /** How much taller than wide a degree is drawn. */

@@ -5,10 +5,10 @@ import { useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Camera, DrawnCell, Size } from '../../../services/mapSurface';
 import { useOpenArea, useOwnCell, useRange } from '../../area';
-import { blockInView, cellOnScreen, cellsOf, holds, parentsOf } from '../grid/block';
+import { useFavorites } from '../../favorites';
+import { blockInView, cellOnScreen, cellsOf, holds, parentsOf, ROOMY_CELL } from '../grid/block';
 import { useActivity } from './useActivity';
 
-const ROOMY_CELL: Size = { width: 84, height: 54 };
 // Whatever a flight or a fling passes over faster than this is not asked about.
 const LINGER_MS = 120;
 
@@ -16,6 +16,7 @@ export function useDrawnCells(camera: StoreApi<Camera>, size: Size, onScreen: bo
   const range = useRange();
   const ownCell = useOwnCell();
   const openArea = useOpenArea();
+  const favorites = useFavorites().data?.filter(({ precision }) => precision === range) ?? [];
 
   // The camera changes with every frame, and these only when a row or a column comes or goes.
   const block = useStore(
@@ -39,7 +40,7 @@ export function useDrawnCells(camera: StoreApi<Camera>, size: Size, onScreen: bo
     count: countOf(geohash),
     own: ownCell?.startsWith(geohash) ?? false,
     open: openArea?.geohash.startsWith(geohash) ?? false,
-    favorite: false,
+    favorite: favorites.some((favorite) => favorite.geohash.startsWith(geohash)),
   });
 
   return { block, rows: cells.map((row) => row.map(draw)), activity };

@@ -20,6 +20,14 @@ const FLIGHT = { duration: 400, easing: Easing.out(Easing.cubic) };
 const GLIDE = { ...FLIGHT, duration: 700 };
 // A cubic ease-out starts at three times its mean speed, so a glide starts at the finger's.
 const GLIDE_REACH = GLIDE.duration / SECOND / 3;
+const SLOWEST_FLING = 200;
+const RESTING_MS = 70;
+
+// A gesture's events carry no time of their own.
+function timeOfEvent(): number {
+  'worklet';
+  return Date.now();
+}
 
 export function useGlidingCamera({
   camera,
@@ -32,6 +40,9 @@ export function useGlidingCamera({
   const northing = useSharedValue(northingOf(start.lat));
   // Degrees to a point. Easing this, and not the zoom, keeps a flight's destination in sight.
   const grain = useSharedValue(1 / scaleOf(start.zoom));
+  const movedAt = useSharedValue(0);
+  const gliding = useSharedValue(false);
+  const caughtGlide = useSharedValue(false);
   const finest = 1 / scaleOf(zoomLimits.max);
   const coarsest = 1 / scaleOf(zoomLimits.min);
 
@@ -50,6 +61,7 @@ export function useGlidingCamera({
     },
   );
 
+  // Setting a value also ends its animation.
   const shift = (east: number, north: number) => {
     'worklet';
     lon.set(lon.get() + east);
@@ -67,12 +79,22 @@ export function useGlidingCamera({
 
   const drag = Gesture.Pan()
     .averageTouches(true)
+    .onBegin(() => {
+      caughtGlide.set(gliding.get());
+      if (gliding.get()) shift(0, 0);
+    })
     .onStart(() => cancelAnimation(grain))
-    .onChange(({ changeX, changeY }) => shift(-changeX * grain.get(), changeY * grain.get()))
+    .onChange(({ changeX, changeY }) => {
+      movedAt.set(timeOfEvent());
+      shift(-changeX * grain.get(), changeY * grain.get());
+    })
     .onEnd(({ velocityX, velocityY }) => {
-      if (reducedMotion) return;
+      // In a browser, a finger that has come to rest is still reported with its last speed.
+      const rested = timeOfEvent() - movedAt.get() > RESTING_MS;
+      if (reducedMotion || rested || Math.hypot(velocityX, velocityY) < SLOWEST_FLING) return;
+      gliding.set(true);
       const reach = GLIDE_REACH * grain.get();
-      lon.set(withTiming(lon.get() - velocityX * reach, GLIDE));
+      lon.set(withTiming(lon.get() - velocityX * reach, GLIDE, () => gliding.set(false)));
       northing.set(withTiming(clamp(northing.get() + velocityY * reach, -POLE, POLE), GLIDE));
     });
 
@@ -87,5 +109,5 @@ export function useGlidingCamera({
     grain.set(withTiming(1 / scaleOf(destination.zoom), FLIGHT));
   }
 
-  return { moves: Gesture.Simultaneous(drag, pinch), zoomAbout, flyTo };
+  return { moves: Gesture.Simultaneous(drag, pinch), caughtGlide, zoomAbout, flyTo };
 }

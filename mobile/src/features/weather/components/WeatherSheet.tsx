@@ -23,6 +23,7 @@ export function WeatherSheet({ area, weather, open, onClose }: Props) {
     <Sheet open={open} onClose={onClose} label={t('weather.chip')}>
       <Text role="heading" variant="barTitle">
         <Trans
+          t={t}
           i18nKey="weather.title"
           values={{ code: area.geohash }}
           components={{ code: <Text variant="bodyStrong" tone="accent" mono /> }}
