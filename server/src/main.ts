@@ -2,17 +2,18 @@
 import { APP_REDIRECT_URI } from '@hereabouts/common';
 import { createServer } from './app';
 import { systemClock } from './core/clock';
+import { closeOnSignal, handleCrashes } from './core/lifetime';
 import { createLog } from './core/logging';
 import { createSmtpMailer } from './core/mail';
 import { readSettings, StartupError } from './core/settings';
 import { openImageStore } from './features/images/open-store';
 import { createRelaySender } from './features/notifications/relay';
-import { closeOnSignal } from './core/shutdown';
 import { createJsonWeather } from './features/weather/json-source';
 
 try {
   const settings = readSettings(process.env);
   const log = createLog();
+  handleCrashes(log);
   const server = await createServer(settings, {
     clock: systemClock,
     log,

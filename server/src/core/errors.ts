@@ -7,7 +7,7 @@ const OUTAGE_CODE =
   /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|53|55000|57)/;
 // pg gives these no code.
 const OUTAGE_MESSAGE =
-  /^connect |Connection terminated|timeout exceeded when trying to connect|not queryable/;
+  /^connect |Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout/;
 
 export function toRefusal(failure: unknown, log: Log): Refusal {
   if (failure instanceof Refusal) return failure;
@@ -15,7 +15,7 @@ export function toRefusal(failure: unknown, log: Log): Refusal {
   return new Refusal(isOutage(failure) ? 'unavailable' : 'internal');
 }
 
-function isOutage(failure: unknown): boolean {
+export function isOutage(failure: unknown): boolean {
   if (!(failure instanceof Error)) return false;
   return OUTAGE_CODE.test(errorCodeOf(failure) ?? '') || OUTAGE_MESSAGE.test(failure.message);
 }

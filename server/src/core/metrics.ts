@@ -20,8 +20,8 @@ export function createMetrics(pool: Pool, redis: Redis | undefined) {
     help,
     registers: [register],
   });
-  const sample = (name: string, help: string, read: () => number): void =>
-    void new Gauge({
+  const sample = (name: string, help: string, read: () => number) =>
+    new Gauge({
       ...named(name, help),
       collect() {
         this.set(read());

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { testCard, uploadForm } from '../support/pictures';
 import { connect, freshRoom, joinRoom, postAs } from '../support/sockets';
 import { clusterForFile } from './cluster';
 
@@ -74,4 +75,16 @@ test('a suspension on one process closes the socket on the other', async () => {
 
   await expect.poll(() => device.socket.connected, { timeout: 10_000 }).toBe(false);
   await expect(connect(pest[1])).rejects.toMatchObject({ data: { code: 'suspended' } });
+});
+
+test('a photo uploaded to one process is served by the other', async () => {
+  const [ana, ben] = [await cluster.member(), await cluster.member()];
+  const photo = uploadForm(await testCard().jpeg().toBuffer());
+  const { imageUrl } = (await ana[0].post('/images', photo)).body;
+
+  await postAs(ana[1], freshRoom(), 'Look', { imageUrl });
+
+  const served = await ben[1].get(imageUrl);
+  expect(served.headers.get('content-type')).toMatch(/^image\//);
+  expect(served.bytes).toEqual((await ana[0].get(imageUrl)).bytes);
 });

@@ -20,7 +20,8 @@ export function guardSockets(core: Core, io: LiveServer): () => void {
     // socket.io would open a socket for each handshake that is repeated on one link.
     if (greeted.has(socket.conn)) {
       socket.conn.close(true);
-      return next(new Error('invalid_request'));
+      next(new Error('invalid_request'));
+      return;
     }
     greeted.add(socket.conn);
 

@@ -10,7 +10,10 @@ export async function visitRoom(
   { feeds, presence }: { feeds: Feeds; presence: Presence },
 ): Promise<void> {
   const unfollow = await feeds.follow(geohash);
-  if (!socket.connected) return unfollow();
+  if (!socket.connected) {
+    unfollow();
+    return;
+  }
 
   // The new seat comes first, so that joining the same room again never lowers its count.
   const seat = presence.enter(geohash, socket.data.userId);

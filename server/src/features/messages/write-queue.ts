@@ -27,7 +27,7 @@ type Answer = MessageRow & { outcome: 'written' | 'replayed' | ErrorCode };
 /** Resolves once the write is committed. */
 export type WriteToRoom = (geohash: Geohash, write: Write) => Promise<Written>;
 
-export function createWriteQueue({ clock, prepare, signals }: Core): WriteToRoom {
+export function createWriteQueue({ clock, metrics, prepare, signals }: Core): WriteToRoom {
   const queues = new Map<Geohash, Waiting[]>();
   const writeBatch = prepare<Answer>(
     'write to room',
@@ -39,6 +39,7 @@ export function createWriteQueue({ clock, prepare, signals }: Core): WriteToRoom
     const votes = batch.filter(({ kind }) => kind === 'vote');
     const rows = await writeBatch(geohash, asJson(posts), asJson(votes), clock.now());
     signals.send('room:changed', { geohash });
+    metrics.batches.observe(batch.length);
 
     const asked = [...posts, ...votes];
     rows.forEach((row, index) => {

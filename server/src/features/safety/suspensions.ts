@@ -1,5 +1,6 @@
 // A suspension is held against the address's hash, so that a fresh account is no way out of it.
-import { Refusal, type SuspensionList } from '@hereabouts/common';
+import { Refusal, type Author, type SuspensionList } from '@hereabouts/common';
+import { sql } from 'kysely';
 import type { Core } from '../../core/core';
 import type { Database } from '../../core/database/connect';
 
@@ -18,24 +19,19 @@ export async function suspend(db: Database, userId: string, createdAt: Date): Pr
     .execute();
 }
 
+// As a join, this would be planned as a scan of all members.
+const suspendedMember = sql<Author | null>`(
+  select card from authors join users using (id)
+  where users.auth_subject = suspensions.auth_subject and username is not null
+)`;
+
 export async function listSuspensions(db: Database): Promise<SuspensionList['suspensions']> {
   const rows = await db
     .selectFrom('suspensions')
-    .leftJoin('users', 'users.authSubject', 'suspensions.authSubject')
-    .select([
-      'suspensions.id',
-      'suspensions.createdAt',
-      'users.id as userId',
-      'username',
-      'photoUrl',
-    ])
-    .orderBy('suspensions.createdAt', 'desc')
+    .select(['id', 'createdAt', suspendedMember.as('user')])
+    .orderBy('createdAt', 'desc')
     .execute();
-  return rows.map(({ id, createdAt, userId, username, photoUrl }) => ({
-    id,
-    user: userId && username ? { id: userId, username, photoUrl } : null,
-    createdAt: createdAt.toISOString(),
-  }));
+  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
 export async function liftSuspension(
