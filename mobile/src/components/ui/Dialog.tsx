@@ -1,8 +1,8 @@
 // A card over the dimmed screen, for a question that needs an answer before going on.
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '../../core/theme';
 import { Layer } from './Layer';
@@ -29,9 +29,10 @@ export function Dialog({ open, ...dialog }: Props) {
 
 function DialogCard({ onClose, title, body, children }: Omit<Props, 'open'>) {
   const styles = useStyles();
+  const fadeIn = useFadeIn();
 
   return (
-    <Animated.View entering={FadeIn.duration(120)} style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeIn]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <SafeAreaView style={[styles.frame, styles.centred]}>
@@ -57,6 +58,15 @@ function DialogCard({ onClose, title, body, children }: Omit<Props, 'open'>) {
       </KeyboardAvoidingView>
     </Animated.View>
   );
+}
+
+// In a browser an `entering` animation starts hidden, and a field inside could not take the focus.
+function useFadeIn() {
+  const opacity = useSharedValue(0);
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: 120 }));
+  }, [opacity]);
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
 }
 
 const useStyles = makeStyles(({ colors }) => ({
