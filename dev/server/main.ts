@@ -82,6 +82,7 @@ function printDirections(lanAddress: string | undefined): void {
 
   Pick a test login in the dev panel, or sign in with any address: codes appear there and here.
   The server is at http://${LOOPBACK}:${SERVER_PORT}. Ctrl-C stops everything.
+  To start over with new sample data: npm run dev -- --fresh
 `);
   if (!lanAddress) return;
   const link = `exp://${lanAddress}:${APP_PORT}`;

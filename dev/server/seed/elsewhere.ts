@@ -83,7 +83,7 @@ function surroundings(centre: Geohash, reach: number): Thread[] {
   return steps.flatMap((north) =>
     steps.flatMap((east) => {
       const room = encodeGeohash(lat + north * (n - s), lon + east * (e - w), centre.length);
-      const exchanges = (luck(room) % (2 * reach + 2)) - Math.floor(Math.hypot(north, east) * 1.5);
+      const exchanges = reach + 1 + (luck(room) % 4) - Math.round(Math.hypot(north, east) * 1.7);
       return room === centre ? [] : smallTalk(room, ENGLISH, exchanges);
     }),
   );
