@@ -73,5 +73,5 @@ export function TabNavigator() {
 const useStyles = makeStyles(({ colors }) => ({
   bar: { elevation: 0 },
   label: { fontSize: 11, lineHeight: 16, fontWeight: '500' },
-  badge: { fontSize: 11, fontWeight: '700', color: colors.onAction },
+  badge: { end: -10, fontSize: 11, fontWeight: '700', color: colors.onAction },
 }));

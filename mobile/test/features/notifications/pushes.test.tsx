@@ -1,10 +1,14 @@
 import { Refusal } from '@hereabouts/common';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { memoryFavorites } from '../../support/memoryFavorites';
 import { memoryPush } from '../../support/memoryPush';
 import { createPhone } from '../../support/phone';
 
 const HAMBURG = { geohash: 'u1x0', precision: 4, label: 'Hamburg' };
+
+// Queries also answer between a test's steps.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 function phoneWith(push, routes = {}) {
   const phone = createPhone({

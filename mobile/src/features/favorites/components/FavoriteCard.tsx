@@ -5,12 +5,15 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge, IconButton, IconTile, Text, Toggle, Touchable } from '../../../components/ui';
 import { makeStyles, radius, space, useTheme } from '../../../core/theme';
 import { useAreaWords } from '../../area';
 import { useUnreadWords } from '../hooks/useUnreadWords';
 import type { Starred } from '../store/edits';
+
+/** Below this, or with text large enough to match, the name needs the tile's place. */
+const ROOMY_WIDTH = 360;
 
 interface Props {
   favorite: Starred;
@@ -37,6 +40,7 @@ export function FavoriteCard({
   const styles = useCardStyles();
   const { areaName, rangeName, rangeSize } = useAreaWords();
   const withUnread = useUnreadWords();
+  const { width, fontScale } = useWindowDimensions();
   const { geohash, precision, label, notify, unreadCount } = favorite;
   const name = label || areaName(favorite);
   const BellIcon = notify ? Bell : BellOff;
@@ -49,7 +53,7 @@ export function FavoriteCard({
         onLongPress={offline ? undefined : onRename}
         style={styles.summary}
       >
-        <IconTile icon={Grid3x3} />
+        {width / fontScale >= ROOMY_WIDTH && <IconTile icon={Grid3x3} />}
         <View style={styles.words}>
           <Text variant="bodyStrong">{label || rangeName(precision)}</Text>
           <Text variant="small" tone="muted">
