@@ -22,6 +22,10 @@ test('sending a photo', async ({ phone, member, shoot }) => {
   await shoot(app, 'photo-describe');
   await button(app, 'Done').click();
 
+  await button(app, 'Close').click();
+  await shoot(app, 'photo-discard');
+  await button(app, 'Keep editing').click();
+
   await app.goOffline();
   await expect(button(app, 'Send photo')).toBeDisabled();
   await shoot(app, 'photo-preview-offline');

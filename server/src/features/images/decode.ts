@@ -44,11 +44,7 @@ function refuseAsDamaged(): never {
 
 async function readPixels(bytes: Buffer, header: Metadata): Promise<Pixels> {
   const size = shrunkTo(LIMITS.imageEdge, header.autoOrient);
-  const picture = open(bytes);
-  // Left to itself, sharp takes 16-bit colours to Display P3 and then calls them sRGB.
-  if (header.space === 'rgb16') picture.pipelineColourspace('srgb');
-
-  const data = await picture
+  const data = await open(bytes)
     .autoOrient()
     .flatten({ background: 'white' })
     .resize({ ...size, fit: 'fill' })

@@ -3,7 +3,7 @@ import { imageAltSchema, LIMITS, textLength } from '@hereabouts/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, TextField } from '../../../components/ui';
-import { errorText } from '../../../i18n';
+import { useErrorText } from '../../../i18n';
 
 interface Props {
   open: boolean;
@@ -29,6 +29,7 @@ export function DescribeDialog({ open, ...field }: Props) {
 // It holds its own text, because a value that came through the dialog's portal would lag a key behind.
 function DescriptionField({ alt, onChange, onClose }: Omit<Props, 'open'>) {
   const { t } = useTranslation();
+  const errorText = useErrorText();
   const [text, setText] = useState(alt);
   const { error } = imageAltSchema.safeParse(text);
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { confirm, showToast } from '../../../components/ui';
 import { useSession } from '../../../core/session';
-import { errorText } from '../../../i18n';
+import { useErrorText } from '../../../i18n';
 import { discardPhoto } from '../store/drafts';
 import type { PreviewRequest } from '../store/preview';
 
@@ -14,6 +14,7 @@ const wordsSchema = z.object({ caption: messageTextSchema, alt: imageAltSchema }
 
 export function usePhotoDraft({ photo, caption: typedBefore, onSend }: PreviewRequest) {
   const { t } = useTranslation();
+  const errorText = useErrorText();
   const session = useSession();
   const navigation = useNavigation();
   const [covers, setCovers] = useState<Cover[]>([]);

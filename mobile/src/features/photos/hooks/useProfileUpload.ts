@@ -1,14 +1,15 @@
 // Uploads a profile photo as soon as it is chosen, and keeps it at hand until that has worked.
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSession } from '../../../core/session';
-import { errorText } from '../../../i18n';
+import { useErrorText } from '../../../i18n';
 import type { PreparedPhoto } from '../../../services/photos/prepare';
 import { discardPhoto, uploadPhoto } from '../store/drafts';
 
 export function useProfileUpload(onUploaded: (imageUrl: string) => void) {
   const session = useSession();
+  const errorText = useErrorText();
   const [photo, setPhoto] = useState<PreparedPhoto | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<unknown>(null);
   const [progress, setProgress] = useState(0);
   const uploading = photo !== null && failure === null;
 
@@ -36,7 +37,7 @@ export function useProfileUpload(onUploaded: (imageUrl: string) => void) {
         if (!signal.aborted) finish(imageUrl);
       },
       (error: unknown) => {
-        if (!signal.aborted) setFailure(errorText(error));
+        if (!signal.aborted) setFailure(error);
       },
     );
     return () => upload.abort();
@@ -46,7 +47,7 @@ export function useProfileUpload(onUploaded: (imageUrl: string) => void) {
     photo,
     uploading,
     progress,
-    failure,
+    failure: failure === null ? null : errorText(failure),
     start: replace,
     retry: () => replace(photo),
     cancel: () => replace(null),
