@@ -97,4 +97,11 @@ test('loading, failed and empty', async ({ phone, member, shoot, complaints }) =
   await app.reload();
   await expect(app.getByText('No messages here yet. Say hello.')).toBeVisible();
   await shoot(app, 'chat-empty');
+
+  await say(app, 'Hello');
+  await app.route('**/changes?*', (route) => route.abort('connectionreset'));
+  await app.openTab('Settings');
+  await app.openTab('Chat');
+  await expect(app.getByText("Couldn't load the latest messages.")).toBeVisible();
+  await shoot(app, 'chat-behind');
 });

@@ -37,13 +37,15 @@ export async function chooseAction(app: Page, text: string, action: string) {
 export async function fillRoom(
   server: TestServer,
   count: number,
-  { first = 1, geohash = HOME } = {},
+  { first = 1, geohash = HOME, uneven = false } = {},
 ) {
   const posted = [];
   let author;
   for (let index = 0; index < count; index++) {
     if (index % LIMITS.messagesPerMinute === 0) author = await createMember(server, server.url);
     const draft = { ...areaOf(geohash), clientId: randomUUID(), text: `Message ${first + index}` };
+    // Quotes make some rows taller than the list expects.
+    if (uneven && index % 7 < 3) draft.replyToId = posted[0]?.id;
     posted.push(await server.app.messaging.post(author.id, draft));
   }
   return posted;

@@ -22,7 +22,7 @@ test('the list opens at the newest message, and an older page moves nothing', as
   member,
   server,
 }) => {
-  await fillRoom(server, 120);
+  await fillRoom(server, 120, { uneven: true });
   const app = await phone({ as: await member() });
   await expect(row(app, 'Message 120')).toBeInViewport(whole);
   await restingPlace(app, 'Message 120');
@@ -82,7 +82,7 @@ test('a quote leads to its original, also one that is not loaded yet', async ({
   member,
   server,
 }) => {
-  const posted = await fillRoom(server, 180);
+  const posted = await fillRoom(server, 180, { uneven: true });
   const bo = await member();
   await bo.post('About the recent one', { replyToId: posted[149].id });
   await bo.post('About the old one', { replyToId: posted[11].id });

@@ -1,10 +1,5 @@
 import fc from 'fast-check';
-import {
-  keepNewest,
-  keepOldest,
-  merge,
-  withOwnVote,
-} from '../../../src/features/chat/sync/roomLog';
+import { keepNewest, merge, withOwnVote } from '../../../src/features/chat/sync/roomLog';
 import { aMessage } from '../../support/messages';
 
 const SEEDED = { seed: 4, numRuns: 200 };
@@ -92,7 +87,7 @@ test('a change leaves the earlier log alone, and shares every other message with
 
 test('a trimmed window takes nothing back in from beyond its edges', () => {
   const all = [1, 2, 3, 4, 5].map((seq) => aMessage({ seq }));
-  const middle = keepOldest(keepNewest(merge(EMPTY, all), 4), 2);
+  const middle = { ...keepNewest(merge(EMPTY, all.slice(0, 3)), 2), ceiling: 3 };
   expect(merge(middle, all)).toMatchObject({ floor: 2, ceiling: 3, messages: all.slice(1, 3) });
 });
 

@@ -94,6 +94,17 @@ describe('a room', () => {
     expect([log().messages.length, log(CITY)]).toEqual([50, null]);
   });
 
+  test('is tried again after a failure, but not joined behind the back of a member who left', async () => {
+    const { chat, socket, rest, open } = start();
+    delete rest.routes[HISTORY];
+    await open();
+    expect(socket.handlers.join.mock.calls.length).toBeGreaterThan(1);
+    socket.handlers.join.mockClear();
+    chat.openRoom.lookAway();
+    await pass(HOUR);
+    expect(socket.handlers.join).not.toHaveBeenCalled();
+  });
+
   test('takes on today’s names when it is opened again', async () => {
     const { server, rest, open, log } = start();
     server.post({ author: JONAS, replyTo: quoteOf(server.post()) });
@@ -123,6 +134,8 @@ describe('a room', () => {
     chat.openRoom.placeReader(1000);
     const { floor } = log();
     await crowd();
+    chat.openRoom.revisit();
+    await pass();
     expect(log()).toMatchObject({ floor, ceiling: 1499 });
 
     chat.openRoom.placeReader(null);
@@ -142,8 +155,8 @@ describe('a room', () => {
     await pass(500);
     expect(log().messages).toHaveLength(100);
 
-    await typeInCrowd(26);
-    expect(log().messages.length).toBeGreaterThan(200);
+    await typeInCrowd(51);
+    expect(log().messages.length).toBeGreaterThan(300);
   });
 
   test('loses a blocked author everywhere at once, and gets them back', async () => {

@@ -16,7 +16,7 @@ import { Bubble } from './Bubble';
 import { MessageText } from './MessageText';
 import { QuoteCard } from './QuoteCard';
 import { RowFrame } from './RowFrame';
-import { AVATAR_SIZE, Signed } from './Signed';
+import { AVATAR_COLUMN, Signed } from './Signed';
 import { Votes } from './Votes';
 import { Withheld } from './Withheld';
 
@@ -102,5 +102,5 @@ export const MessageRow = memo(function MessageRow({ message, now, online, lit, 
 });
 
 const styles = StyleSheet.create({
-  unsigned: { alignItems: 'flex-start', paddingLeft: AVATAR_SIZE + 10 },
+  unsigned: { alignItems: 'flex-start', paddingLeft: AVATAR_COLUMN },
 });

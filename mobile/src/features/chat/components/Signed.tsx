@@ -9,6 +9,8 @@ import { space, TOUCH_TARGET, useTheme } from '../../../core/theme';
 import { MemberAvatar } from '../../photos';
 
 export const AVATAR_SIZE = 32;
+const AVATAR_GAP = 10;
+export const AVATAR_COLUMN = AVATAR_SIZE + AVATAR_GAP;
 const AVATAR_INSET = (TOUCH_TARGET - AVATAR_SIZE) / 2;
 
 interface Props {
@@ -61,8 +63,8 @@ export function Signed({ author, own, time, mark: Mark, onPressAuthor, children 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10, paddingRight: space.xxl },
-  ownRow: { flexDirection: 'row-reverse', gap: 10, paddingLeft: space.xxl },
+  row: { flexDirection: 'row', gap: AVATAR_GAP, paddingRight: space.xxl },
+  ownRow: { flexDirection: 'row-reverse', gap: AVATAR_GAP, paddingLeft: space.xxl },
   avatar: { alignSelf: 'flex-start', margin: -AVATAR_INSET, padding: AVATAR_INSET },
   column: { flex: 1, alignItems: 'flex-start' },
   ownColumn: { flex: 1, alignItems: 'flex-end' },

@@ -19,7 +19,8 @@ import { MessageText } from './MessageText';
 import { Problem } from './Problem';
 import { QuoteCard } from './QuoteCard';
 import { RowFrame } from './RowFrame';
-import { Signed } from './Signed';
+import { AVATAR_COLUMN, Signed } from './Signed';
+import { VOTES_HEIGHT } from './Votes';
 
 interface Props {
   unsent: Unsent;
@@ -71,16 +72,16 @@ export const UnsentRow = memo(function UnsentRow({ unsent, online }: Props) {
           <MessageText spans={spansOf(text, username)} own />
         </Bubble>
         {reason && <Problem text={reason} style={styles.reason} />}
-        <View style={styles.choices}>
-          {choices.map(({ label, run }) => (
-            <Touchable key={label} onPress={run} style={styles.choice}>
-              <Text variant="secondaryStrong" tone={run === discard ? 'secondary' : 'accent'}>
-                {label}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
       </Signed>
+      <View style={styles.choices}>
+        {choices.map(({ label, run }) => (
+          <Touchable key={label} onPress={run} style={styles.choice}>
+            <Text variant="secondaryStrong" tone={run === discard ? 'secondary' : 'accent'}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </RowFrame>
   );
 });
@@ -89,12 +90,12 @@ const styles = StyleSheet.create({
   reason: { marginTop: 6, textAlign: 'right' },
   // As tall as the votes that take its place, so nothing moves when the message is confirmed.
   choices: {
-    minHeight: 30,
+    minHeight: VOTES_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: space.lg,
-    maxWidth: '100%',
+    paddingRight: AVATAR_COLUMN,
   },
   choice: {
     minHeight: TOUCH_TARGET,

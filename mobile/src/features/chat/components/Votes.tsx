@@ -10,6 +10,8 @@ import { useFormat } from '../../../i18n';
 import type { Tally } from '../sync/votes';
 
 const PILL_HEIGHT = 26;
+export const VOTES_HEIGHT = PILL_HEIGHT + space.xs;
+
 const SIDES = [
   { value: 1, count: 'likeCount', name: 'like', chosenName: 'liked' },
   { value: -1, count: 'dislikeCount', name: 'dislike', chosenName: 'disliked' },
@@ -37,7 +39,7 @@ export function Votes({ tally, own, disabled, onVote }: Props) {
             aria-label={`${t(`chat.votes.${chosen ? chosenName : name}`)}, ${tally[count]}`}
             disabled={disabled}
             onPress={() => onVote(value)}
-            style={styles.target}
+            style={[styles.target, disabled && styles.stillReadable]}
           >
             <Count side={value} count={tally[count]} look={chosen ? 'chosen' : 'pill'} />
           </Touchable>
@@ -83,6 +85,7 @@ const useStyles = makeStyles(({ colors }) => {
       marginVertical: (PILL_HEIGHT - TOUCH_TARGET) / 2,
       paddingVertical: (TOUCH_TARGET - PILL_HEIGHT) / 2,
     },
+    stillReadable: { opacity: 0.7 },
     count: { minHeight: PILL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 6 },
     bare: { gap: space.xs, paddingHorizontal: space.xs },
     pill: { ...pill, borderColor: colors.subtle, backgroundColor: colors.subtle },

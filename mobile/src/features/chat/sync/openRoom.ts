@@ -2,14 +2,9 @@
 import { Refusal, type Area, type Geohash, type Message } from '@hereabouts/common';
 import { createStore } from 'zustand/vanilla';
 import type { Session } from '../../../core/session';
-import { keepNewest, keepOldest, merge, placeOf, type Step } from './roomLog';
+import { bounded, merge } from './roomLog';
 import type { Rooms } from './rooms';
-import { startVisit, type Visit, type VisitStatus } from './visit';
-
-/** At the newest message the window keeps this many, and up to twice as many between trims. */
-const KEPT = 200;
-/** Above it nothing is trimmed, but the window takes only this many more below the reader. */
-const MOST_UNREAD = 500;
+import { startVisit, type Reader, type Visit, type VisitStatus } from './visit';
 
 const NO_NEWS: VisitStatus = { online: null, failure: null };
 
@@ -17,13 +12,7 @@ export function createOpenRoom(link: Pick<Session, 'api' | 'realtime'>, rooms: R
   const status = createStore<VisitStatus & { geohash?: Geohash }>(() => NO_NEWS);
   let area: Area | null = null;
   let visit: Visit | null = null;
-  let looking = false;
-  let readerAt: number | null = null;
-
-  const bound: Step = (log) => {
-    if (readerAt !== null) return keepOldest(log, placeOf(log.messages, readerAt) + MOST_UNREAD);
-    return log.messages.length > 2 * KEPT ? keepNewest(log, KEPT) : log;
-  };
+  const reader: Reader = { looking: false, at: null };
 
   function endVisit(): void {
     visit?.end();
@@ -36,11 +25,13 @@ export function createOpenRoom(link: Pick<Session, 'api' | 'realtime'>, rooms: R
     visit?.end();
     status.setState({ failure: null, geohash: area?.geohash });
     visit =
-      area && looking ? startVisit(link, { area, rooms, bound, report: status.setState }) : null;
+      area && reader.looking
+        ? startVisit(link, { area, rooms, reader, report: status.setState })
+        : null;
   }
 
   function stopLooking(event: 'away' | 'leave'): void {
-    looking = false;
+    reader.looking = false;
     rooms.saveNow();
     // Without a link, the server lets the seat lapse by itself.
     link.realtime.call(event).catch(() => undefined);
@@ -54,7 +45,7 @@ export function createOpenRoom(link: Pick<Session, 'api' | 'realtime'>, rooms: R
     noteTyping: () => visit?.noteTyping(),
 
     look(at: Area): void {
-      [area, looking] = [at, true];
+      [area, reader.looking] = [at, true];
       revisit();
     },
 
@@ -64,16 +55,15 @@ export function createOpenRoom(link: Pick<Session, 'api' | 'realtime'>, rooms: R
     close(): void {
       if (!area) return;
       endVisit();
-      rooms.update(area.geohash, (log) => keepNewest(log, KEPT));
-      [area, readerAt] = [null, null];
+      rooms.update(area.geohash, (log) => bounded(log, null));
+      [area, reader.at] = [null, null];
       status.setState({ geohash: undefined });
       stopLooking('leave');
     },
 
-    /** The newest `seq` that a reader who scrolled up has seen, or null once they are back down. */
     placeReader(seq: number | null): void {
-      const returned = readerAt !== null && seq === null;
-      readerAt = seq;
+      const returned = reader.at !== null && seq === null;
+      reader.at = seq;
       if (returned && area && rooms.read(area.geohash)?.ceiling) revisit();
     },
 

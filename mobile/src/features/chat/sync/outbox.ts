@@ -137,9 +137,10 @@ export function createOutbox(
       void deliver(item);
     },
 
-    /** Sends again, in the order written, what only a lost link held back. */
+    /** Sends again, in order, what only a lost link held back. A failed upload waits for Retry. */
     resume(): void {
-      for (const { clientId, failure, triedAt } of all()) {
+      for (const { clientId, failure, triedAt, photo, imageUrl } of all()) {
+        if (photo && !imageUrl) continue;
         if (failure === 'unavailable' && Date.now() - triedAt < RESEND_WITHIN) retry(clientId);
       }
     },

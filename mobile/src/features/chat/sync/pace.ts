@@ -1,12 +1,12 @@
 // Decides when live changes are drawn. A quiet room shows each at once. A crowd, which nobody can
-// read as fast as it talks, is drawn once a second, and between a typist's keys as seldom as can be.
+// read as fast as it talks, is drawn once a second, and waits for a typist to pause.
 import { SECOND } from '@hereabouts/common';
 
 // React Native has it, and its types leave it out. Unlike the date, it never jumps.
 declare const performance: { now: () => number };
 
 const REST = { perMessage: 100, longest: SECOND };
-const FOR_TYPIST = { fromMessages: 4, pause: 600, longest: 5 * SECOND };
+const FOR_TYPIST = { fromMessages: 4, pause: 600, longest: 10 * SECOND };
 
 export function createPace(draw: () => void) {
   let newMessages = 0;

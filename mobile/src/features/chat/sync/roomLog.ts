@@ -2,6 +2,11 @@
 // of whatever it leaves alone, so that only changed rows are drawn again.
 import type { HistoryPage, Message, OwnVote, VoteValue } from '@hereabouts/common';
 
+/** At the newest message the window keeps this many, and up to twice as many between trims. */
+const KEPT = 200;
+/** Above it nothing is trimmed, but the window takes only this many more below the reader. */
+const MOST_UNREAD = 500;
+
 interface KnownMessage extends Message {
   /** The revision that `myVote` was true of. Broadcasts bring later revisions without it. */
   myVoteAt?: number;
@@ -68,13 +73,19 @@ export function withOwnVote(log: RoomLog, vote: OwnVote): RoomLog {
   return { ...log, messages };
 }
 
+/** Keeps the window's size in check without taking anything from around the reader. */
+export function bounded(log: RoomLog, readerAt: number | null): RoomLog {
+  if (readerAt !== null) return keepOldest(log, placeOf(log.messages, readerAt) + MOST_UNREAD);
+  return log.messages.length > 2 * KEPT ? keepNewest(log, KEPT) : log;
+}
+
 export function keepNewest(log: RoomLog, count: number): RoomLog {
   if (log.messages.length <= count) return log;
   const messages = log.messages.slice(-count);
   return { ...log, messages, floor: messages[0]?.seq ?? null };
 }
 
-export function keepOldest(log: RoomLog, count: number): RoomLog {
+function keepOldest(log: RoomLog, count: number): RoomLog {
   if (log.messages.length <= count) return log;
   const messages = log.messages.slice(0, count);
   return { ...log, messages, ceiling: messages.at(-1)?.seq };

@@ -4,7 +4,15 @@ import type { Session } from '../../../core/session';
 import { fetchAuthors, fetchChanges, fetchHistory } from '../../../services/messages';
 import { authorIdsIn, withCurrentAuthors } from './authors';
 import { createPace } from './pace';
-import { advanced, fromNewestPage, merge, withOlderPage, withOwnVote, type Step } from './roomLog';
+import {
+  advanced,
+  bounded,
+  fromNewestPage,
+  merge,
+  withOlderPage,
+  withOwnVote,
+  type Step,
+} from './roomLog';
 import type { Rooms } from './rooms';
 
 const LONGEST_BACKOFF = 30 * SECOND;
@@ -15,11 +23,16 @@ export interface VisitStatus {
   failure: unknown;
 }
 
+export interface Reader {
+  looking: boolean;
+  /** The newest `seq` that they have seen since they scrolled up. Null at the newest message. */
+  at: number | null;
+}
+
 interface Setting {
   area: Area;
   rooms: Rooms;
-  /** Keeps the window's size in check as live messages arrive. */
-  bound: Step;
+  reader: Readonly<Reader>;
   report: (status: Partial<VisitStatus>) => void;
 }
 
@@ -27,7 +40,7 @@ export type Visit = ReturnType<typeof startVisit>;
 
 export function startVisit(
   { api, realtime }: Pick<Session, 'api' | 'realtime'>,
-  { area, rooms, bound, report }: Setting,
+  { area, rooms, reader, report }: Setting,
 ) {
   const { geohash } = area;
   const ending = new AbortController();
@@ -41,7 +54,7 @@ export function startVisit(
   let olderPage: Promise<void> | undefined;
 
   const pace = createPace(() => {
-    if (!reading) rooms.update(geohash, ...waiting.splice(0), bound);
+    if (!reading) rooms.update(geohash, ...waiting.splice(0), (log) => bounded(log, reader.at));
   });
 
   function hear(from: string | undefined, step: Step, newMessages = 0): void {
@@ -73,7 +86,7 @@ export function startVisit(
   /** False when the saved window cannot be brought up to date, and must be replaced. */
   async function catchUp(): Promise<boolean> {
     const known = rooms.read(geohash);
-    if (!known || known.ceiling) return false;
+    if (!known || (known.ceiling && reader.at === null)) return false;
     const changes = await fetchChanges(api, geohash, signal, known.cursor);
     if ('reset' in changes) return false;
     rooms.enterEpoch(changes.epoch);
@@ -104,7 +117,9 @@ export function startVisit(
       if (ended()) return;
       report({ failure });
       const backoff = Math.min(LONGEST_BACKOFF, 2 ** attempt * SECOND) * (0.5 + Math.random() / 2);
-      retry = setTimeout(() => void (entering = enter(attempt + 1)), backoff);
+      retry = setTimeout(() => {
+        if (reader.looking) entering = enter(attempt + 1);
+      }, backoff);
     }
   }
   let entering = enter(0);
