@@ -17,6 +17,7 @@ maybeCompleteAuthSession();
 // For the console and the screenshots: shows whatever is on screen in another language.
 Object.assign(window, { showInLanguage: (language: string) => i18n.changeLanguage(language) });
 
+/** @public Required by the entry. */
 export function Root() {
   const { width } = useWindowDimensions();
   if (location.pathname === RETURN_PATH) return null;

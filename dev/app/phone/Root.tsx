@@ -4,6 +4,7 @@ import { Launch } from '../Launch';
 import { TuckedPanel } from '../panel/TuckedPanel';
 import { adapters } from './adapters';
 
+/** @public Required by the entry. */
 export function Root() {
   return (
     <ThemeProvider choice="system">
