@@ -19,6 +19,8 @@ export function connect(connectionString: string, log: Log): { db: Database; poo
     types: parsers,
     max: 20,
     connectionTimeoutMillis: 5 * SECOND,
+    // When a short query's cost is overestimated, compiling it takes far longer than running it.
+    onConnect: (client): unknown => client.query('set jit = off'),
   });
   // The pool only hears idle clients. Unheard, a checked-out client's error ends the process.
   const noteLoss = (failure: Error) => log.warn({ failure }, 'A database connection was lost');

@@ -18,7 +18,10 @@ export async function reviseRoom<Result>(
   work: (room: LockedRoom) => Promise<Result>,
 ): Promise<Result> {
   const result = await db.transaction().execute(async (transaction) => {
-    await sql`select lock_room(${geohash})`.execute(transaction);
+    // A machine that vanishes while it holds the lock must not silence the room.
+    await sql`
+      select set_config('idle_in_transaction_session_timeout', '10s', true), lock_room(${geohash})
+    `.execute(transaction);
     return work({ db: transaction, geohash });
   });
   signals.send('room:changed', { geohash });

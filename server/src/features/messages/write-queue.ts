@@ -1,6 +1,7 @@
 // One queue a room. Posts and votes that wait together commit together, in one statement.
 import { Refusal, type ErrorCode, type Geohash, type Message } from '@hereabouts/common';
 import type { Core } from '../../core/core';
+import { isOutage } from '../../core/errors';
 import { toMessage, type MessageRow } from './to-message';
 
 const MAX_BATCH = 200;
@@ -51,16 +52,24 @@ export function createWriteQueue({ clock, metrics, prepare, signals }: Core): Wr
     });
   }
 
+  // Alone, a bad or racing row fails nobody else. Repeating a write is harmless.
+  async function commitSingly(geohash: Geohash, batch: Waiting[]): Promise<void> {
+    for (let write = batch.shift(); write; write = batch.shift()) {
+      try {
+        await commit(geohash, [write]);
+      } catch (failure) {
+        write.reject(failure);
+        // The rest would each wait for the same timeout.
+        if (isOutage(failure)) for (const { reject } of batch.splice(0)) reject(failure);
+      }
+    }
+  }
+
   async function workThrough(geohash: Geohash, queue: Waiting[]): Promise<void> {
     queues.set(geohash, queue);
     while (queue.length > 0) {
       const batch = queue.splice(0, MAX_BATCH);
-      try {
-        await commit(geohash, batch);
-      } catch {
-        // Alone, a bad or racing row fails nobody else. Repeating a write is harmless.
-        for (const write of batch) await commit(geohash, [write]).catch(write.reject);
-      }
+      await commit(geohash, batch).catch(() => commitSingly(geohash, batch));
     }
     queues.delete(geohash);
   }
