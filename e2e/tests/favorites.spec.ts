@@ -16,6 +16,7 @@ test('an area is starred, named, read, silenced, swiped away and brought back', 
     await app.getByRole('button', { name: 'Add to favourites' }).click();
     await app.getByRole('button', { name: 'Name it' }).click();
     const label = app.getByRole('textbox', { name: 'Label' });
+    await expect(label).toBeFocused();
     await label.fill('x'.repeat(41));
     await expect(app.getByText('A label can have up to 40 characters.')).toBeVisible();
     await label.fill('Canal side');
