@@ -34,7 +34,7 @@ export function testCard(width = 400, height = 300, grain = 0) {
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 
-export const TELLTALE = 'Telltale Camera Works';
+const TELLTALE = 'Telltale Camera Works';
 
 /** As a phone held upright saves it: on its side, with the turn and the place in its tags. */
 export async function cameraPhoto(width = 300, height = 400, grain = 0) {
