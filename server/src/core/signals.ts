@@ -1,13 +1,14 @@
 // Hints between parts of the server. A signal may be lost, so it never carries the only copy.
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import type { Geohash, OwnVote } from '@hereabouts/common';
+import type { Geohash, Message, OwnVote } from '@hereabouts/common';
 import type { Redis } from 'ioredis';
 import type { Log } from './logging';
 import { withoutRedis } from './redis';
 
 interface SignalPayloads {
-  'room:changed': { geohash: Geohash };
+  /** `local` is what the commit wrote. Like any field of that name, it stays in this process. */
+  'room:changed': { geohash: Geohash; local?: Message[] };
   'presence:changed': { geohash: Geohash };
   /** A session ended, or the account's profile or standing changed: check its sockets again. */
   'account:changed': { userId: string };
@@ -25,7 +26,7 @@ const CHANNEL = 'hereabouts:signals';
 
 /** A signal reaches this process at once, and the others through Redis while that is up. */
 export function createSignals(redis: Redis | undefined, log: Log): Signals {
-  const local = new EventEmitter();
+  const emitter = new EventEmitter();
   const self = randomUUID();
 
   if (redis) {
@@ -34,7 +35,7 @@ export function createSignals(redis: Redis | undefined, log: Log): Signals {
     redis.on('ready', subscribe).on('message', (_channel: string, text: string) => {
       try {
         const [sender, name, payload] = JSON.parse(text) as [string, SignalName, unknown];
-        if (sender !== self) local.emit(name, payload);
+        if (sender !== self) emitter.emit(name, payload);
       } catch (failure) {
         log.warn({ failure }, 'A signal could not be read');
       }
@@ -43,9 +44,11 @@ export function createSignals(redis: Redis | undefined, log: Log): Signals {
 
   return {
     send(name, payload) {
-      local.emit(name, payload);
-      redis?.publish(CHANNEL, JSON.stringify([self, name, payload])).catch(withoutRedis);
+      emitter.emit(name, payload);
+      redis
+        ?.publish(CHANNEL, JSON.stringify([self, name, { ...payload, local: undefined }]))
+        .catch(withoutRedis);
     },
-    on: (name, handle) => void local.on(name, handle),
+    on: (name, handle) => void emitter.on(name, handle),
   };
 }

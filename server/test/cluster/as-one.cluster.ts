@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { testCard, uploadForm } from '../support/pictures';
+import { heicFile } from '../../tools/heic-file';
+import { uploadForm } from '../support/pictures';
 import { connect, freshRoom, joinRoom, postAs } from '../support/sockets';
 import { clusterForFile } from './cluster';
 
@@ -79,7 +80,8 @@ test('a suspension on one process closes the socket on the other', async () => {
 
 test('a photo uploaded to one process is served by the other', async () => {
   const [ana, ben] = [await cluster.member(), await cluster.member()];
-  const photo = uploadForm(await testCard().jpeg().toBuffer());
+  // HEIC, whose decoder is a file of its own in the build.
+  const photo = uploadForm(heicFile({ width: 64, height: 64, colourAt: () => [200, 120, 90] }));
   const { imageUrl } = (await ana[0].post('/images', photo)).body;
 
   await postAs(ana[1], freshRoom(), 'Look', { imageUrl });

@@ -87,3 +87,12 @@ test('a new epoch sends everyone in a room back to join it afresh', async () => 
   await expect.poll(() => device.socket.connected).toBe(false);
   expect(await epoch()).not.toBe(before);
 });
+
+test('a post made here does not overtake one from elsewhere that is yet to be read', async () => {
+  const room = freshRoom();
+  const device = await joinRoom(await server.member(), room);
+
+  const posts = [await device.post(room), await postUnheard(room), await device.post(room)];
+
+  await expect.poll(() => device.heard('message:new')).toEqual(posts);
+});

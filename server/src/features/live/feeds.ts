@@ -1,4 +1,4 @@
-// The live path only reads the log: one reader a room, woken by a signal or by a slow sweep.
+// The live path only follows the log: one reader a room, woken by a signal or by a slow sweep.
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND, type Geohash, type Message } from '@hereabouts/common';
 import { sql } from 'kysely';
@@ -6,19 +6,18 @@ import { coalesce } from '../../core/coalesce';
 import type { Core } from '../../core/core';
 import { readHead } from '../messages/reading';
 import { toMessage, type MessageRow } from '../messages/to-message';
+import { createLogReader, MAX_READ, type LogReader } from './log-reader';
 import { socketsOf, type LiveServer } from './sockets';
 
 const SWEEP_INTERVAL = 2 * SECOND;
-// A socket.io client closes the link on an event with more arguments.
-const MAX_READ = 99;
 // After a costly broadcast the reader rests, so a busy room gathers messages by itself.
 const REST = { afterMs: 1, factor: 6, maxMs: 50 };
 
 interface Feed {
   followers: number;
   epoch: string;
-  cursor: number;
-  wake: () => void;
+  reader: LogReader;
+  wake: (written?: Message[]) => void;
 }
 
 export type Feeds = ReturnType<typeof createFeeds>;
@@ -30,38 +29,37 @@ export function createFeeds({ db, clock, log, metrics, prepare, signals }: Core,
     'select * from messages_since($1, $2, null, $3)',
   );
 
-  // A client's cursor moves with `message:new`, so that goes last: a cut link leaves no hole.
-  function broadcast(geohash: Geohash, messages: Message[], cursor: number): void {
-    const changed = messages.filter(({ seq }) => seq <= cursor);
-    const posted = messages.filter(({ seq }) => seq > cursor).sort((a, b) => a.seq - b.seq);
-    if (changed.length > 0) io.to(geohash).emit('message:update', ...changed);
-    if (posted.length > 0) io.to(geohash).emit('message:new', ...posted);
-  }
-
   async function deliver(geohash: Geohash, feed: Feed): Promise<void> {
-    if (feed.followers === 0) return;
-    const rows = await readSince(geohash, feed.cursor, MAX_READ);
+    const { changed, posted, hasMore } = await feed.reader.next();
     if (feeds.get(geohash) !== feed) return;
 
     const started = performance.now();
-    broadcast(geohash, rows.map(toMessage), feed.cursor);
+    // A client's cursor moves with `message:new`, so that goes last: a cut link leaves no hole.
+    if (changed.length > 0) io.to(geohash).emit('message:update', ...changed);
+    if (posted.length > 0) io.to(geohash).emit('message:new', ...posted);
     // A socket's second frame is written a tick after its first.
     await new Promise((resolve) => process.nextTick(resolve));
     const took = performance.now() - started;
-    metrics.deliveries.inc(rows.length * feed.followers);
+    metrics.deliveries.inc((changed.length + posted.length) * feed.followers);
 
-    feed.cursor = rows.at(-1)?.revision ?? feed.cursor;
-    if (rows.length === MAX_READ) feed.wake();
+    if (hasMore) feed.wake();
     else if (took > REST.afterMs) await pause(Math.min(REST.maxMs, REST.factor * took));
   }
 
   async function open(geohash: Geohash): Promise<Feed> {
     const { epoch, revision } = await readHead(db, geohash);
+    const reader = createLogReader(revision, async (cursor) =>
+      (await readSince(geohash, cursor, MAX_READ)).map(toMessage),
+    );
+    const run = coalesce(log, () => deliver(geohash, feed));
     const feed: Feed = {
       followers: 0,
       epoch,
-      cursor: revision,
-      wake: coalesce(log, () => deliver(geohash, feed)),
+      reader,
+      wake(written) {
+        reader.note(written);
+        run();
+      },
     };
     return feed;
   }
@@ -77,11 +75,11 @@ export function createFeeds({ db, clock, log, metrics, prepare, signals }: Core,
       if (!feed) continue;
       // After a restore the cursor means nothing. Clients come back by themselves, and catch up.
       if (epoch !== feed.epoch) for (const { conn } of socketsOf(io, geohash)) conn.close(true);
-      else if (revision > feed.cursor) feed.wake();
+      else if (revision > feed.reader.cursor()) feed.wake();
     }
   });
   metrics.sample('rooms', 'Rooms with a socket in them', () => feeds.size);
-  signals.on('room:changed', ({ geohash }) => feeds.get(geohash)?.wake());
+  signals.on('room:changed', ({ geohash, local }) => feeds.get(geohash)?.wake(local));
 
   return {
     stop: clock.every(SWEEP_INTERVAL, sweep),
@@ -89,6 +87,7 @@ export function createFeeds({ db, clock, log, metrics, prepare, signals }: Core,
     /** Once this resolves, every later change is broadcast, until the result is called. */
     async follow(geohash: Geohash): Promise<() => void> {
       const opened = feeds.get(geohash) ?? (await open(geohash));
+      // Another join may have opened it meanwhile.
       const feed = feeds.get(geohash) ?? opened;
       feeds.set(geohash, feed);
       // A signal sent while the head was being read found no feed to wake.

@@ -39,17 +39,20 @@ export function createWriteQueue({ clock, metrics, prepare, signals }: Core): Wr
     const posts = batch.filter(({ kind }) => kind === 'post');
     const votes = batch.filter(({ kind }) => kind === 'vote');
     const rows = await writeBatch(geohash, asJson(posts), asJson(votes), clock.now());
-    signals.send('room:changed', { geohash });
     metrics.batches.observe(batch.length);
 
     const asked = [...posts, ...votes];
+    const written: Message[] = [];
     rows.forEach((row, index) => {
       if (row.outcome === 'written' || row.outcome === 'replayed') {
-        asked[index]?.resolve({ message: toMessage(row), replayed: row.outcome === 'replayed' });
+        const [message, replayed] = [toMessage(row), row.outcome === 'replayed'];
+        if (!replayed) written.push(message);
+        asked[index]?.resolve({ message, replayed });
       } else {
         asked[index]?.reject(new Refusal(row.outcome));
       }
     });
+    signals.send('room:changed', { geohash, local: written });
   }
 
   // Alone, a bad or racing row fails nobody else. Repeating a write is harmless.
