@@ -9,11 +9,11 @@ import { multipartUpload } from '../src/services/photos/upload';
 import { createSocketRealtime } from '../src/services/socketRealtime';
 import type { BuildConfig } from './buildConfig';
 import { GoogleSurface } from './google/GoogleSurface';
+import { createJsonFiles } from './jsonFiles';
 import { keychainTokenStore } from './keychain';
 import { phoneLinks } from './links';
 import { phonePhotoFiles } from './photoFiles';
 import { startCrashReports } from './sentry';
-import { createJsonSharing } from './shareJsonFile';
 import { createSystemPush } from './systemPush';
 
 export function phoneAdapters({
@@ -36,7 +36,7 @@ export function phoneAdapters({
     links: phoneLinks(serverUrl),
     push: pushPlatforms?.includes(Platform.OS) ? createSystemPush() : undefined,
     openSettings: () => void Linking.openSettings(),
-    shareJsonFile: createJsonSharing(),
+    jsonFiles: createJsonFiles(),
     reportCrash: sentryDsn ? startCrashReports(sentryDsn) : console.error,
   };
 }

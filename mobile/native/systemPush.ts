@@ -29,6 +29,7 @@ export function createSystemPush(): PushGateway {
   return {
     platform: Platform.OS === 'android' ? 'android' : 'ios',
     permission,
+    dismissAll: Notifications.dismissAllNotificationsAsync,
 
     async askPermission() {
       await createChannel();

@@ -29,6 +29,6 @@ export const adapters: Adapters = {
   links: pageLinks,
   push: createLocalGateway(serverUrl, tabStorage),
   openSettings: () => showToast({ text: 'On a phone, this opens the system settings.' }),
-  shareJsonFile: downloadJsonFile,
+  jsonFiles: { share: downloadJsonFile, eraseCopies: () => undefined },
   reportCrash: console.error,
 };

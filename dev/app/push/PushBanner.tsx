@@ -15,7 +15,7 @@ interface Banner {
 }
 
 const useBanner = create<{ banner: Banner | null }>(() => ({ banner: null }));
-const hideBanner = () => useBanner.setState({ banner: null });
+export const hideBanner = () => useBanner.setState({ banner: null });
 
 export function showBanner(banner: Banner): void {
   useBanner.setState({ banner });

@@ -3,7 +3,7 @@ import { SECOND, type PushData } from '@hereabouts/common';
 import type { KeyValueStorage } from '@hereabouts/mobile/src/services/adapters';
 import type { PushGateway, PushPermission } from '@hereabouts/mobile/src/services/push';
 import { AppState } from 'react-native';
-import { showBanner } from './PushBanner';
+import { hideBanner, showBanner } from './PushBanner';
 
 const TOKEN = 'dev/push-token';
 /** Set it to `blocked` to see the app as it is after a refusal. */
@@ -56,6 +56,11 @@ export function createLocalGateway(serverUrl: string, storage: KeyValueStorage):
 
     show({ id, ...words }) {
       present({ ...words, data: { id } });
+      return Promise.resolve();
+    },
+
+    dismissAll() {
+      hideBanner();
       return Promise.resolve();
     },
 

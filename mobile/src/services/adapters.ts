@@ -22,6 +22,13 @@ export interface KeyValueStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
+export interface JsonFiles {
+  /** Lets the member save or send a file. */
+  share: (name: string, json: string) => Promise<void>;
+  /** Deletes the app's own copies of what was shared. */
+  eraseCopies: () => void;
+}
+
 export interface Adapters {
   /** With no slash at the end. */
   serverUrl: string;
@@ -39,7 +46,6 @@ export interface Adapters {
   push?: PushGateway;
   /** Opens the system's settings for this app. */
   openSettings: () => void;
-  /** Lets the member save or send a file. */
-  shareJsonFile: (name: string, json: string) => Promise<void>;
+  jsonFiles: JsonFiles;
   reportCrash: (error: unknown) => void;
 }

@@ -43,6 +43,7 @@ export type Locator = (request: {
 
 interface Permission {
   status: `${Location.PermissionStatus}`;
+  canAskAgain?: boolean;
   ios?: { accuracy: string };
   android?: { accuracy: string };
 }
@@ -66,7 +67,14 @@ export function createLocator(source: PositionSource = Location): Locator {
     const permission = await (ask
       ? source.requestForegroundPermissionsAsync()
       : source.getForegroundPermissionsAsync());
-    if (permission.status === 'undetermined') return { status: 'unasked' };
+    // Android says "denied" once "Only this time" has run out. A refusal leaves no own cell.
+    const lapsed =
+      !ask &&
+      ownCell &&
+      permission.android &&
+      permission.status === 'denied' &&
+      permission.canAskAgain;
+    if (permission.status === 'undetermined' || lapsed) return { status: 'unasked' };
     // Before the permission, because iOS reports "denied" for every app while services are off.
     if (!(await source.hasServicesEnabledAsync())) return { status: 'servicesOff' };
     if (permission.status === 'denied') return { status: 'denied' };

@@ -17,6 +17,8 @@ export interface PushGateway {
   onOpen: Subscribe;
   /** Shows a notification for as long as the app stays on screen. */
   show: (notice: PushData & { title: string; body: string }) => Promise<void>;
+  /** Takes away every notification that is still showing. */
+  dismissAll: () => Promise<void>;
   permission: () => Promise<PushPermission>;
   /** Opens the system's prompt, and resolves once it is answered. */
   askPermission: () => Promise<void>;

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import {
   confirm,
   Dialog,
@@ -31,6 +31,15 @@ test('a question is answered by its buttons, and declined when another replaces 
 
   expect(await Promise.all([replaced, confirmed, cancelled])).toEqual([false, true, false]);
   expect(screen.queryByText('Third?')).toBeNull();
+});
+
+test('a question is declined when the screens that asked it are gone', async () => {
+  render(<Overlays key="member">{null}</Overlays>, { wrapper: View });
+  const answer = ask('Block bo?');
+
+  screen.rerender(<Overlays key="visitor">{null}</Overlays>);
+  expect(screen.queryByText('Block bo?')).toBeNull();
+  expect(await answer).toBe(false);
 });
 
 test('the back button closes a dialog before the sheet beneath it', async () => {

@@ -30,6 +30,8 @@ test.each([
   await waitFor(() => expect(phone.keychain.token).toBeNull());
   expect([...phone.stored.keys()]).toEqual(['appearance']);
   expect(clearImages).toHaveBeenCalled();
+  expect(phone.adapters.jsonFiles.eraseCopies).toHaveBeenCalled();
+  expect(phone.adapters.push.dismissAll).toHaveBeenCalled();
 });
 
 test('an outage signs nobody out, not even across a restart', async () => {

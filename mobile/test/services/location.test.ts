@@ -92,3 +92,13 @@ test('it gives up after 10 s', async () => {
   expect(settled).toHaveBeenCalledWith({ status: 'noFix' });
   jest.useRealTimers();
 });
+
+test.each([
+  ['after "Only this time"', { ask: false, ownCell: HOME }, true, 'unasked'],
+  ['just refused', { ask: true, ownCell: HOME }, true, 'denied'],
+  ['refused earlier', { ask: false, ownCell: null }, true, 'denied'],
+  ['refused for good', { ask: false, ownCell: HOME }, false, 'denied'],
+])('Android without the permission, %s', async (_case, request, canAskAgain, status) => {
+  const permission = { status: 'denied', canAskAgain, android: { accuracy: 'none' } };
+  expect(await createLocator(device({}, { permission }))(request)).toEqual({ status });
+});

@@ -16,6 +16,7 @@ export function memoryPush({ permission = 'unasked', answer = 'granted', launche
     platform: 'android',
     register: jest.fn(async () => 'device-token'),
     show: jest.fn(async () => {}),
+    dismissAll: jest.fn(async () => {}),
     permission: async () => system.permission,
     askPermission: jest.fn(async () => void (system.permission = answer)),
     onReceive(handle) {

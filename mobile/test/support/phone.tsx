@@ -72,7 +72,7 @@ export function createPhone({ me = {}, routes = {}, adapters: ownAdapters = {} }
     links: { share: jest.fn(async () => {}), onOpen: () => () => {} },
     push: memoryPush(),
     openSettings: jest.fn(),
-    shareJsonFile: jest.fn(),
+    jsonFiles: { share: jest.fn(), eraseCopies: jest.fn() },
     reportCrash: (error) => {
       throw error;
     },

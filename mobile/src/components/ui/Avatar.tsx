@@ -34,6 +34,8 @@ export function Avatar({ id, name, size, source }: Props) {
         <Image
           source={source}
           recyclingKey={id}
+          // By default each recycled row would read the photo from disk, and flash the initial.
+          cachePolicy="memory-disk"
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

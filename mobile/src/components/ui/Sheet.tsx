@@ -1,4 +1,5 @@
 // A bottom sheet as tall as its content, which scrolls once it fills the screen.
+// It puts the keyboard away: fields belong in a Dialog.
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
@@ -8,7 +9,6 @@ import BottomSheet, {
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '../../core/theme';
 import { Layer } from './Layer';
@@ -29,8 +29,6 @@ export function Sheet({ open, ...sheet }: Props) {
 function OpenSheet({ onClose, label, children }: Omit<Props, 'open'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + space.lg;
   const { sheetRef, onChange, onClosed, slideAway } = useExit(onClose);
 
   return (
@@ -55,7 +53,7 @@ function OpenSheet({ onClose, label, children }: Omit<Props, 'open'>) {
             aria-modal
             aria-label={label}
             onAccessibilityEscape={onClose}
-            style={[styles.content, { paddingBottom }]}
+            style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
             {children}
           </View>

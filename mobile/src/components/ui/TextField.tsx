@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, MONO_FONT, radius, space, typeScale, useTheme } from '../../core/theme';
+import { Problem } from './Problem';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -66,11 +67,9 @@ export function TextField({
         {...input}
       />
       {error ? (
-        <View role="alert" aria-live="polite" style={styles.line}>
+        <View style={styles.line}>
           <CircleAlert size={16} color={colors.danger} style={styles.errorIcon} />
-          <Text variant="small" tone="danger" style={styles.grow}>
-            {error}
-          </Text>
+          <Problem text={error} style={styles.grow} />
         </View>
       ) : (
         hint !== undefined && (

@@ -1,4 +1,5 @@
 // A yes-or-no question that any code can ask and await.
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Button } from './Button';
@@ -17,10 +18,11 @@ interface Asked extends Question {
 }
 
 const useQuestion = create<{ asked: Asked | null }>(() => ({ asked: null }));
+const decline = () => useQuestion.getState().asked?.answer(false);
 
 /** Resolves to false when the dialog is dismissed, or when another question takes its place. */
 export function confirm(question: Question): Promise<boolean> {
-  useQuestion.getState().asked?.answer(false);
+  decline();
 
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
@@ -34,6 +36,8 @@ export function confirm(question: Question): Promise<boolean> {
 export function ConfirmHost() {
   const { t } = useTranslation();
   const { asked } = useQuestion();
+  // A member's question must not outlast their session, and show over the welcome screen.
+  useEffect(() => decline, []);
   if (!asked) return null;
 
   const { title, body, confirmLabel, cancelLabel, danger, answer } = asked;

@@ -15,6 +15,7 @@ export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { Overlays } from './Overlays';
+export { Problem } from './Problem';
 export { Screen } from './Screen';
 export { Sheet } from './Sheet';
 export { SheetHeading } from './SheetHeading';

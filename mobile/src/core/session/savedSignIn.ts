@@ -21,9 +21,11 @@ export async function saveSignIn(adapters: Adapters, token: string): Promise<voi
 export async function forgetSignIn(adapters: Adapters): Promise<void> {
   const { storage, tokenStore, reportCrash } = adapters;
   await storage.removeItem(MARKER);
+  adapters.jsonFiles.eraseCopies();
   await Promise.all([
     wipeSessionStorage(storage),
     adapters.photoFiles.keepOnly([]),
+    adapters.push?.dismissAll(),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]);

@@ -1,7 +1,7 @@
 // Whether anyone is signed in, and the steps between.
 import { createStore } from 'zustand';
 import type { Adapters } from '../../services/adapters';
-import { requestToken } from '../../services/signIn';
+import { createSignInPages } from '../../services/signIn';
 import { forgetSignIn, readSignIn, saveSignIn } from './savedSignIn';
 import { closeSession, openSession, type Session } from './session';
 
@@ -31,6 +31,23 @@ export function createSignInStore(adapters: Adapters) {
       await forgetSignIn(adapters).catch(adapters.reportCrash);
     }
 
+    async function signInWith(answer: Promise<string | null>) {
+      set({ status: 'signingIn' });
+      try {
+        const token = await answer;
+        if (token === null) {
+          set({ status: 'signedOut' });
+          return;
+        }
+        await saveSignIn(adapters, token);
+        await begin(token);
+      } catch {
+        set({ status: 'failed' });
+      }
+    }
+
+    const pages = createSignInPages(adapters, (token) => void signInWith(token));
+
     return {
       serverUrl: adapters.serverUrl,
       status: 'restoring',
@@ -47,21 +64,7 @@ export function createSignInStore(adapters: Adapters) {
         }
       },
 
-      async signIn(language) {
-        set({ status: 'signingIn' });
-        try {
-          const token = await requestToken(adapters, language);
-          if (token === null) {
-            set({ status: 'signedOut' });
-            return;
-          }
-          await saveSignIn(adapters, token);
-          await begin(token);
-        } catch {
-          set({ status: 'failed' });
-        }
-      },
-
+      signIn: (language) => signInWith(pages.open(language)),
       signOut: () => end('signedOut'),
     };
   });

@@ -1,5 +1,6 @@
 import { Refusal } from '@hereabouts/common';
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createPhone, ME } from '../../support/phone';
 
 const press = async (name: string | RegExp) =>
@@ -27,6 +28,9 @@ test('setup explains each refusal, keeps what was typed, and sends tidy values',
   await type('Bio', '🦊'.repeat(160));
   await press('Save');
   await screen.findByText('That username is taken.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'That username is taken.',
+  );
   await press('Save');
   await screen.findByText(/^Can't reach the server/);
   await press('Save');

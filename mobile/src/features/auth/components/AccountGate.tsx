@@ -18,7 +18,7 @@ export function AccountGate({ children }: { children: ReactNode }) {
       {error ? (
         <FailedState error={error} onRetry={refetch} />
       ) : (
-        <View role="progressbar" aria-label={t('common.loading')} style={styles.waiting}>
+        <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.waiting}>
           <Logo size={72} />
         </View>
       )}

@@ -5,7 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, Fact, Logo, Screen, Text } from '../../../components/ui';
+import { Button, Fact, Logo, Problem, Screen, Text } from '../../../components/ui';
 import { useSignInState } from '../../../core/session';
 import { space } from '../../../core/theme';
 import { LegalNote } from '../components/LegalNote';
@@ -32,9 +32,7 @@ export function WelcomeScreen() {
       </ScrollView>
       <View style={styles.foot}>
         {status === 'failed' && (
-          <Text role="alert" variant="secondaryStrong" tone="danger" center>
-            {t('auth.failed')}
-          </Text>
+          <Problem text={t('auth.failed')} variant="secondaryStrong" center />
         )}
         <Button
           label={t('auth.signIn')}

@@ -12,7 +12,7 @@ export function FavoritesSkeleton() {
   const { card, summary } = useCardStyles();
 
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
       {NAME_WIDTHS.map((width) => (
         <View key={width} style={card}>
           <View style={summary}>

@@ -3,7 +3,7 @@ import { LIMITS, textLength } from '@hereabouts/common';
 import { useController, useFormState, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text, TextField } from '../../../components/ui';
+import { Button, Problem, TextField } from '../../../components/ui';
 import { useMe } from '../../../core/session';
 import { space } from '../../../core/theme';
 import { useErrorText } from '../../../i18n';
@@ -66,9 +66,7 @@ export function ProfileForm({
       />
       <View style={styles.foot}>
         {errors.root && (
-          <Text role="alert" aria-live="polite" variant="secondary" tone="danger" center>
-            {explain(errors.root)}
-          </Text>
+          <Problem text={errorText(errors.root.message)} variant="secondary" center />
         )}
         <Button label={t('common.save')} busy={isSubmitting} disabled={uploading} onPress={save} />
       </View>

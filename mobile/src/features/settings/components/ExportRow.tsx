@@ -10,7 +10,8 @@ export function ExportRow() {
   const { t } = useTranslation();
   const { api, adapters } = useSession();
   const { mutate, isPending } = useMutation({
-    mutationFn: async () => adapters.shareJsonFile('hereabouts-data.json', await fetchExport(api)),
+    mutationFn: async () =>
+      adapters.jsonFiles.share('hereabouts-data.json', await fetchExport(api)),
     onError: showFailure,
   });
 
