@@ -2,7 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 import { StartupError } from '../src/core/settings';
 
 const ENV_FILE = new URL('../../.env', import.meta.url);
@@ -33,12 +33,14 @@ async function administer(work: (client: Client) => Promise<unknown>): Promise<v
 }
 
 /** Creates the database if it is missing, and returns its address. */
-export async function ensureDatabase(name: string): Promise<string> {
+export async function ensureDatabase(name: string, encoding?: string): Promise<string> {
   await administer(async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount) return;
+    // Only the C locale goes with every encoding.
+    const charset = encoding ? `${escapeLiteral(encoding)} locale 'C'` : `'UTF8'`;
     await client.query(
-      `create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+      `create database ${escapeIdentifier(name)} template template0 encoding ${charset}`,
     );
   });
   const url = new URL(serverUrl());
@@ -52,10 +54,12 @@ export function dropDatabase(name: string): Promise<void> {
   );
 }
 
-export async function createScratchDatabase(): Promise<{ url: string; drop: () => Promise<void> }> {
+export async function createScratchDatabase(
+  encoding?: string,
+): Promise<{ url: string; drop: () => Promise<void> }> {
   const name = `hereabouts_scratch_${randomBytes(6).toString('hex')}`;
   return {
-    url: await ensureDatabase(name),
+    url: await ensureDatabase(name, encoding),
     drop: () => dropDatabase(name),
   };
 }

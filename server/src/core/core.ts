@@ -1,14 +1,15 @@
 // What every feature is handed.
-import { loadBlockedWords, type RefuseBlockedWords } from './blocked-words';
 import type { Redis } from 'ioredis';
+import { loadBlockedWords, type RefuseBlockedWords } from './blocked-words';
 import type { Clock } from './clock';
 import { connect, type Database } from './database/connect';
-import { checkSecret } from './database/installation';
+import { checkEncoding, checkSecret } from './database/installation';
 import { migrate } from './database/migrate';
-import { createJobs, releaseAbandonedJobs, type Jobs } from './jobs';
 import { preparedStatements, type Prepare } from './database/prepared';
+import { createJobs, releaseAbandonedJobs, type Jobs } from './jobs';
 import type { Log } from './logging';
 import { createMetrics, type Metrics } from './metrics';
+import { createPolling, type Poll } from './polling';
 import { createRateLimits, type DefineRateLimit } from './rate-limits';
 import { connectRedis } from './redis';
 import type { Settings } from './settings';
@@ -21,6 +22,7 @@ export interface Core {
   db: Database;
   prepare: Prepare;
   jobs: Jobs;
+  poll: Poll;
   /** Only where several processes share the work. */
   redis: Redis | undefined;
   metrics: Metrics;
@@ -34,6 +36,7 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
   const refuseBlockedWords = await loadBlockedWords(settings.BLOCKED_WORDS_FILE);
   const { db, pool } = connect(settings.DATABASE_URL, log);
   try {
+    await checkEncoding(db);
     await migrate(db, pool);
     await checkSecret(db, settings.SECRET);
   } catch (failure) {
@@ -43,6 +46,7 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
 
   const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL, log) : undefined;
   const metrics = createMetrics(pool, redis);
+  const polling = createPolling(clock, log);
   const jobs = createJobs(pool, log);
   jobs.repeat('release-abandoned-jobs', '* * * * *', () => releaseAbandonedJobs(db));
   return {
@@ -52,12 +56,14 @@ export async function openCore(settings: Settings, clock: Clock, log: Log): Prom
     db,
     prepare: preparedStatements(pool),
     jobs,
+    poll: polling.poll,
     refuseBlockedWords,
     redis,
     metrics,
     signals: createSignals(redis, log),
     rateLimit: createRateLimits(clock, redis),
     async close() {
+      polling.stop();
       await jobs.stop();
       await metrics.close();
       redis?.disconnect();

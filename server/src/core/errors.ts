@@ -9,8 +9,14 @@ const OUTAGE_CODE =
 const OUTAGE_MESSAGE =
   /^connect |Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout/;
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 export function toRefusal(failure: unknown, log: Log): Refusal {
   if (failure instanceof Refusal) return failure;
+  if (errorCodeOf(failure) === FOREIGN_KEY_VIOLATION) {
+    log.warn({ failure }, 'A session or an account went while a call was writing about it');
+    return new Refusal('not_found');
+  }
   log.error({ failure }, 'A call failed');
   return new Refusal(isOutage(failure) ? 'unavailable' : 'internal');
 }

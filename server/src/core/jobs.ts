@@ -21,13 +21,6 @@ interface JobOptions {
   maxAttempts?: number;
 }
 
-/** Pass a transaction, and the job exists only if that commits. */
-export type Enqueue<Payload> = (
-  db: Database,
-  payload: Payload,
-  options?: JobOptions,
-) => Promise<void>;
-
 export type Jobs = ReturnType<typeof createJobs>;
 
 // The library's own lines quote error messages.
@@ -40,17 +33,13 @@ export function createJobs(pgPool: Pool, log: Log) {
   let runner: Runner | undefined;
 
   /** A job is retried with backoff and may run twice, so `work` must be safe to repeat. */
-  function define<Payload>(
-    name: string,
-    work: (payload: Payload) => Promise<void>,
-  ): Enqueue<Payload> {
+  function define(name: string, work: (payload: never) => Promise<void>): void {
     taskList[name] = (payload) =>
-      work(payload as Payload).catch((failure: unknown) => {
+      work(payload as never).catch((failure: unknown) => {
         log.error({ failure, job: name }, 'A job failed');
         // The queue stores what is thrown.
         throw new Error('See the log');
       });
-    return (db, payload, jobOptions) => addJob(db, name, payload, jobOptions);
   }
 
   return {
@@ -89,6 +78,7 @@ export async function releaseAbandonedJobs(db: Database): Promise<void> {
   `.execute(db);
 }
 
+/** Pass a transaction, and the job exists only if that commits. */
 export async function addJob(
   db: Database,
   name: string,

@@ -20,3 +20,8 @@ export function errorCodeOf(error: unknown): string | undefined {
   const code = error instanceof Error && 'code' in error ? error.code : undefined;
   return typeof code === 'string' ? code : undefined;
 }
+
+/** A failure that the log can tell apart, since it keeps the code and drops the message. */
+export function codedError(message: string, code: string): Error {
+  return Object.assign(new Error(message), { code });
+}

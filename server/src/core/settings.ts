@@ -1,10 +1,33 @@
 // The operator's settings, checked once at start.
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 const port = z.coerce.number().int().min(0).max(65_535);
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address like ${example}` });
 const webUrl = url(/^https?$/, 'https://example.org');
+
+// A stray % cannot be decoded, which would only show at the first call.
+const webUrlWithLogin = webUrl.refine(
+  (address) => attempt(() => decodeURIComponent(address))[0] === null,
+  'must have its user name and password percent-encoded',
+);
+
+// Fastify would read a count of hops, such as 1, as an address and quietly trust nobody.
+const proxy = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const proxies = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
+    'must be addresses or ranges, like 127.0.0.1,10.0.0.0/8',
+  )
+  .refine((list) => !/\/0\b/.test(list), 'cannot trust every address');
 
 const weatherUrl = webUrl
   .refine(
@@ -31,7 +54,7 @@ const serverSettings = z.object({
   CONTACT_EMAIL: z.email('must be an e-mail address'),
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(4000),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxies.optional(),
   REDIS_URL: url(/^rediss?$/, 'redis://host:6379').optional(),
   BLOCKED_WORDS_FILE: z.string().optional(),
   METRICS_PORT: port.optional(),
@@ -44,10 +67,10 @@ const releaseSettings = serverSettings
     SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host'),
     MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
     MEDIA_DIR: z.string().optional(),
-    S3_URL: webUrl.optional(),
+    S3_URL: webUrlWithLogin.optional(),
     WEATHER_URL: weatherUrl.optional(),
     WEATHER_FIELDS: weatherFields.prefault('tempC,humidity,windMs'),
-    PUSH_RELAY_URL: webUrl.optional(),
+    PUSH_RELAY_URL: webUrlWithLogin.optional(),
     APP_ID: z.string().default('org.hereabouts.app'),
   })
   .refine(({ MEDIA_DIR, S3_URL }) => (MEDIA_DIR === undefined) !== (S3_URL === undefined), {

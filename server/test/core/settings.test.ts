@@ -50,6 +50,19 @@ test.each([
   ['WEATHER_FIELDS', 'temp,humidity'],
   ['WEATHER_FIELDS', 'temp,,wind'],
   ['WEATHER_FIELDS', 'now..temp,humidity,wind'],
+  ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '1'],
+  ['TRUST_PROXY', '127.0.0.1,proxy.example.org'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['S3_URL', 'https://key:100%@s3.example.org/photos'],
+  ['PUSH_RELAY_URL', 'https://me:100%@relay.example.org/api/push'],
 ])('%s=%s is refused', (name, value) => {
   expect(() => readSettings({ ...complete, [name]: value })).toThrow(name);
+});
+
+test.each([
+  ['TRUST_PROXY', '127.0.0.1, 10.0.0.0/8,::1,fd00::/8,loopback'],
+  ['PUSH_RELAY_URL', 'https://me:100%25@relay.example.org/api/push'],
+])('%s=%s is accepted', (name, value) => {
+  expect(readSettings({ ...complete, [name]: value })).toMatchObject({ [name]: value });
 });

@@ -5,15 +5,21 @@ import { createLog } from '../../src/core/logging';
 import { createScratchDatabase } from '../../tools/local-postgres';
 import { TEST_SETTINGS } from '../support/server';
 
-test('processes may migrate a new database together, but only with its SECRET', async () => {
-  const database = await createScratchDatabase();
+async function newDatabase(encoding?: string) {
+  const database = await createScratchDatabase(encoding);
   onTestFinished(database.drop);
-  const open = (SECRET = TEST_SETTINGS.SECRET) =>
-    openCore(
-      { ...TEST_SETTINGS, DATABASE_URL: database.url, SECRET },
-      systemClock,
-      createLog({ write() {} }),
-    );
+  return {
+    open: (SECRET = TEST_SETTINGS.SECRET) =>
+      openCore(
+        { ...TEST_SETTINGS, DATABASE_URL: database.url, SECRET },
+        systemClock,
+        createLog({ write() {} }),
+      ),
+  };
+}
+
+test('processes may migrate a new database together, but only with its SECRET', async () => {
+  const { open } = await newDatabase();
 
   const cores = await Promise.all([open(), open(), open()]);
   await Promise.all(cores.map((core) => core.close()));
@@ -21,4 +27,9 @@ test('processes may migrate a new database together, but only with its SECRET', 
   await expect(open('another secret, as long as the first')).rejects.toThrow(
     'SECRET is not the one',
   );
+});
+
+test('a database that cannot hold every script is refused', async () => {
+  const { open } = await newDatabase('LATIN1');
+  await expect(open()).rejects.toThrow('must be UTF8, not LATIN1');
 });

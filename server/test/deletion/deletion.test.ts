@@ -51,6 +51,10 @@ test('a deleted account leaves its words, and nothing that leads back to it', as
       ]),
     );
 
+  expect((await ana.moderator.get('/me/export')).body.decisionsByYou).toMatchObject([
+    { action: 'restore', messageId: null },
+  ]);
+
   const returned = await signIn(server, ana.email);
   expect(returned.id).not.toBe(ana.id);
   expect((await returned.get('/me/export')).body).toMatchObject({

@@ -27,6 +27,24 @@ test('a failed push is tried again later, under the same id, and posts meanwhile
   expect(await waitingJobs()).toEqual([]);
 });
 
+test('an account’s deletion does not wait behind pushes', async () => {
+  const room = freshRoom();
+  const [ana, bo] = [await server.follower(room), await server.member()];
+  await server.post(room, bo);
+  await server.queue();
+  await bo.delete('/me');
+
+  const deliver = server.send.getMockImplementation();
+  let accounts;
+  server.send.mockImplementationOnce(async (pushes) => {
+    accounts = await server.rowsOf('users');
+    return deliver(pushes);
+  });
+  await server.runJobs();
+  expect(ana.pushes()).toHaveLength(1);
+  expect(accounts.map(({ id }) => id)).not.toContain(bo.id);
+});
+
 test('a post deleted before the retry sends nothing, and gives the ten minutes back', async () => {
   const room = freshRoom();
   const [ana, bo] = [await server.follower(room), await server.member()];

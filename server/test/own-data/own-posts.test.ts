@@ -29,9 +29,16 @@ test('own posts are counted by area, and paged newest first with none missed', a
     Array.from({ length: 55 }, (_, index) => 55 - index),
   );
   expect(second.nextCursor).toBeNull();
-  expect(await ana.get('/me/messages?before=yesterday')).toMatchObject(
-    refusal(400, 'invalid_request'),
-  );
+  expect((await ana.get(`/me/messages?geohash=${home}&before=`)).body).toEqual(first);
+  for (const before of [
+    'yesterday',
+    first.nextCursor.replace(/^\d+/, '0000'),
+    first.nextCursor.replace('Z', `${'1'.repeat(300)}Z`),
+  ]) {
+    expect(await ana.get(`/me/messages?before=${before}`)).toMatchObject(
+      refusal(400, 'invalid_request'),
+    );
+  }
 });
 
 test('posts are deleted in one area or in all, and nobody else’s with them', async () => {

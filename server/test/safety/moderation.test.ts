@@ -129,6 +129,21 @@ test('a case closes when a moderator removes the message, or its author deletes 
   expect((await author.get('/me')).body.suspended).toBe(false);
 });
 
+test('once a message is deleted, no decision says where its author was', async () => {
+  const author = await server.member();
+  const room = freshRoom();
+  const [withdrawn, removed] = [await postAs(author, room), await postAs(author, room)];
+  const decisions = async () => (await author.get('/me/export')).body.decisionsAboutYou;
+  await reportedBy(withdrawn, 'spam');
+  await decide(withdrawn, 'restore');
+  expect(await decisions()).toMatchObject([{ action: 'restore', messageId: withdrawn.id }]);
+
+  await author.delete(`/messages/${withdrawn.id}`);
+  await reportedBy(removed, 'spam');
+  await decide(removed, 'remove');
+  expect(await decisions()).toMatchObject([{ messageId: null }, { messageId: null }]);
+});
+
 test('a suspension is told, closes sockets, outlives the account, and can be lifted', async () => {
   const troll = await signIn(server, 'troll@example.org');
   await troll.patch('/me', { username: 'troll' });
@@ -145,7 +160,7 @@ test('a suspension is told, closes sockets, outlives the account, and can be lif
     suspended: true,
   });
   expect((await troll.get('/me/export')).body.decisionsAboutYou).toMatchObject([
-    { action: 'suspend', messageId: message.id },
+    { action: 'suspend', messageId: null },
   ]);
   const suspensions = async () => (await moderator.get('/moderation/suspensions')).body.suspensions;
   expect(await suspensions()).toMatchObject([{ user: { username: 'troll' } }]);

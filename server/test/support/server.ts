@@ -24,12 +24,13 @@ export const TEST_SETTINGS = {
 interface Overrides {
   settings?: Partial<Settings>;
   adapters?: Partial<ServerAdapters>;
+  encoding?: string;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-export async function startTestServer({ settings, adapters }: Overrides = {}) {
-  const database = await createScratchDatabase();
+export async function startTestServer({ settings, adapters, encoding }: Overrides = {}) {
+  const database = await createScratchDatabase(encoding);
   const clock = createTestClock();
   const mediaFolder = await mkdtemp(join(tmpdir(), 'hereabouts-media-'));
   const logLines: string[] = [];

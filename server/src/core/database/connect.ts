@@ -19,6 +19,9 @@ export function connect(connectionString: string, log: Log): { db: Database; poo
     types: parsers,
     max: 20,
     connectionTimeoutMillis: 5 * SECOND,
+    // Or a query whose machine vanishes would wait, and hold its connection, for ever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
     // When a short query's cost is overestimated, compiling it takes far longer than running it.
     onConnect: (client): unknown => client.query('set jit = off'),
   });

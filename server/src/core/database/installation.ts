@@ -1,8 +1,21 @@
-// What identifies a database: the SECRET that it was first used with, and its epoch.
+// What holds for a whole database: its encoding, the SECRET it was first used with, and its epoch.
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { keyedHash } from '../secrets';
 import { StartupError } from '../settings';
 import type { Database } from './connect';
+
+// SQL_ASCII keeps whatever bytes it is given. Any other would fail at the first emoji.
+const ENCODINGS = ['UTF8', 'SQL_ASCII'];
+
+export async function checkEncoding(db: Database): Promise<void> {
+  const { encoding } = await db
+    .selectNoFrom(sql<string>`current_setting('server_encoding')`.as('encoding'))
+    .executeTakeFirstOrThrow();
+  if (!ENCODINGS.includes(encoding)) {
+    throw new StartupError(`DATABASE_URL: the database's encoding must be UTF8, not ${encoding}`);
+  }
+}
 
 export async function checkSecret(db: Database, secret: string): Promise<void> {
   const secretFingerprint = keyedHash(secret, 'fingerprint', '');

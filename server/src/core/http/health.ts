@@ -1,10 +1,13 @@
 // For load balancers: 200 while the database answers, 503 when it does not.
+import { Refusal, SECOND } from '@hereabouts/common';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Core } from '../core';
 import type { Http } from './http';
 
-export function healthRoute(http: Http, { db }: Core): void {
+const PATIENCE = 3 * SECOND;
+
+export function healthRoute(http: Http, { db, clock }: Core): void {
   http.get(
     '/health',
     {
@@ -15,7 +18,11 @@ export function healthRoute(http: Http, { db }: Core): void {
       },
     },
     async () => {
-      await sql`select 1`.execute(db);
+      // A frozen database neither answers nor fails.
+      await new Promise((resolve, reject) => {
+        const stopWaiting = clock.after(PATIENCE, () => reject(new Refusal('unavailable')));
+        sql`select 1`.execute(db).finally(stopWaiting).then(resolve, reject);
+      });
       return { status: 'ok' as const };
     },
   );

@@ -1,15 +1,14 @@
 // The HTTP server that features add their routes to.
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import { parseOrRefuse, Refusal, SECOND } from '@hereabouts/common';
-import fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import { Refusal, SECOND } from '@hereabouts/common';
+import fastify from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z, type ZodType } from 'zod';
 import type { Core } from '../core';
-import { toRefusal } from '../errors';
+import { checkInput } from './input';
+import { refuse, refuseWhileDraining, toHttpRefusal } from './refusals';
 
 const BODY_BYTES = 16_384;
-const noFields = z.strictObject({});
 
 export type Http = Awaited<ReturnType<typeof createHttp>>['http'];
 
@@ -23,32 +22,10 @@ export async function createHttp({ settings, log, metrics }: Core, corsOrigins: 
   }).withTypeProvider<ZodTypeProvider>();
 
   http.setSerializerCompiler(serializerCompiler);
-  http.setValidatorCompiler<ZodType>(({ schema }) => (input) => ({
-    value: parseOrRefuse(schema, input),
-  }));
-  // An API route that declares no query takes none, so a position cannot be smuggled in.
-  http.addHook('onRoute', (route) => {
-    if (route.config?.access === 'public' || route.method === 'OPTIONS') return;
-    route.schema = { querystring: noFields, ...route.schema };
-  });
-  // Likewise with a body.
-  http.addHook('preValidation', (request, _reply, done) => {
-    if (!request.routeOptions.schema?.body && !request.is404) {
-      parseOrRefuse(noFields, request.body ?? {});
-    }
-    done();
-  });
-  // Clients name a content type even when they send nothing, which Fastify would refuse.
-  http.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
-    const sendsNothing = !headers['transfer-encoding'] && !Number(headers['content-length']);
-    if (sendsNothing) delete headers['content-type'];
-    done();
-  });
+  checkInput(http);
 
   http.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')));
-  http.setErrorHandler((failure, _request, reply) =>
-    refuse(reply, malformedRequest(failure) ?? toRefusal(failure, log)),
-  );
+  http.setErrorHandler((failure, _request, reply) => refuse(reply, toHttpRefusal(failure, log)));
   http.addHook('onResponse', (request, reply, done) => {
     // The route's template: the address itself would hold an area.
     const route = request.routeOptions.url;
@@ -75,32 +52,4 @@ export async function createHttp({ settings, log, metrics }: Core, corsOrigins: 
 
   // Wrapped, because awaiting a Fastify instance unwraps it to a plainer type.
   return { http };
-}
-
-// Fastify's own refusal has another shape than ours.
-function refuseWhileDraining(http: FastifyInstance): void {
-  let draining = false;
-  http.addHook('preClose', (done) => {
-    draining = true;
-    // A connection that is answering now would otherwise idle for over a minute afterwards.
-    http.server.keepAliveTimeout = 1;
-    done();
-  });
-  http.addHook('onRequest', (_request, _reply, done) =>
-    done(draining ? new Refusal('unavailable') : undefined),
-  );
-}
-
-function refuse(reply: FastifyReply, refusal: Refusal): void {
-  void reply
-    .status(refusal.status)
-    .type('application/json')
-    .send(JSON.stringify({ error: refusal.toWire() }));
-}
-
-/** What Fastify and its plugins refuse before a route runs. */
-export function malformedRequest(failure: unknown): Refusal | undefined {
-  if (failure instanceof Refusal || !(failure instanceof Error && 'statusCode' in failure)) return;
-  if (failure.statusCode === 413) return new Refusal('payload_too_large');
-  if (Number(failure.statusCode) < 500) return new Refusal('invalid_request');
 }

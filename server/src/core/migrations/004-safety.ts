@@ -22,15 +22,6 @@ export const safety = sql`
   create index on reports (reporter_id);
   create index on reports (message_id) where not reviewed;
 
-  -- With the message gone, a report would only say where its reporter has been.
-  create function drop_reports() returns trigger language plpgsql as $$
-  begin
-    delete from reports where message_id = new.id;
-    return null;
-  end $$;
-  create trigger drop_reports after update of status on messages
-  for each row when (new.status = 'deleted') execute function drop_reports();
-
   create table decisions (
     id uuid primary key default gen_random_uuid(),
     action text not null check (action in ('restore', 'remove', 'suspend', 'lift')),
@@ -41,6 +32,17 @@ export const safety = sql`
   );
   create index on decisions (moderator_id);
   create index on decisions (member_id);
+  create index on decisions (message_id);
+
+  -- With the message gone, these would only say where its author and its reporters have been.
+  create function unlink_deleted_message() returns trigger language plpgsql as $$
+  begin
+    delete from reports where message_id = new.id;
+    update decisions set message_id = null where message_id = new.id;
+    return null;
+  end $$;
+  create trigger unlink_deleted_message after update of status on messages
+    for each row when (new.status = 'deleted') execute function unlink_deleted_message();
 
   -- What deleted accounts left in a room.
   create index on messages (geohash, seq) where author_id is null and status <> 'deleted';

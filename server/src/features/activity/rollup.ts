@@ -1,7 +1,6 @@
 // Reads the 24-hour counts, and keeps their rollup short.
 import { SECOND, type Activity, type ActivityQuery } from '@hereabouts/common';
 import { sql } from 'kysely';
-import { coalesce } from '../../core/coalesce';
 import type { Core } from '../../core/core';
 
 const FOLD_INTERVAL = 2 * SECOND;
@@ -57,10 +56,6 @@ export async function foldActivity({ db, clock }: Pick<Core, 'db' | 'clock'>): P
   });
 }
 
-/** Returns a function that stops it. */
-export function keepFolding(core: Core): () => void {
-  return core.clock.every(
-    FOLD_INTERVAL,
-    coalesce(core.log, () => foldActivity(core)),
-  );
+export function keepFoldingActivity(core: Core): void {
+  core.poll(FOLD_INTERVAL, () => foldActivity(core));
 }

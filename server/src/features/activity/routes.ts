@@ -2,12 +2,10 @@
 import { activityQuerySchema, activitySchema, MINUTE } from '@hereabouts/common';
 import type { Core } from '../../core/core';
 import type { Http } from '../../core/http/http';
-import { keepFolding, readActivity } from './rollup';
+import { readActivity } from './rollup';
 
 export function activityRoute(http: Http, core: Core): void {
   const countAsking = core.rateLimit({ name: 'activity', uses: 300, windowMs: MINUTE });
-  const stopFolding = keepFolding(core);
-  http.addHook('onClose', () => stopFolding());
 
   http.get(
     '/activity',

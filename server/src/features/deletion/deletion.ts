@@ -38,10 +38,7 @@ export async function deleteAccount(
   signals.send('account:changed', { userId });
 }
 
-/**
- * The marked accounts are the list of work. The queue would leave a crashed process's job locked
- * for hours, so this also runs every minute.
- */
+/** The marked accounts are the list of work, so each run takes up what a failed one left. */
 export function finishDeletions(core: Core): void {
   core.jobs.repeat(JOB, '* * * * *', async () => {
     const unfinished = await core.db

@@ -2,9 +2,7 @@
 // room become one job; the job announces them.
 import { SECOND } from '@hereabouts/common';
 import { sql } from 'kysely';
-import { coalesce } from '../../core/coalesce';
 import type { Core } from '../../core/core';
-import type { Http } from '../../core/http/http';
 import type { Live } from '../live/live';
 import { announce } from './announcing';
 import { rememberLastArea } from './last-area';
@@ -13,6 +11,8 @@ import type { PushSender } from './sender';
 import { dropLapsedTurns } from './throttle';
 
 const JOB = 'announce-posts';
+// After deletions and sweeps, which a stalled relay's backlog must not hold up.
+const PRIORITY = 1;
 
 const discardNotes = sql`delete from unannounced_posts`;
 
@@ -21,6 +21,7 @@ const queueNotes = sql`
   with notes as (${discardNotes} returning *), jobs as (
     select
       ${JOB}::text as identifier,
+      ${PRIORITY}::smallint as priority,
       json_build_object('id', gen_random_uuid(), 'geohash', geohash, 'seq', min(seq)) as payload
     from notes
     group by geohash
@@ -32,20 +33,15 @@ const queueNotes = sql`
   having count(*) > 0
 `;
 
-export function startNotifications(http: Http, core: Core, live: Live, sender?: PushSender): void {
-  const { db, jobs, clock, log } = core;
+export function startNotifications(core: Core, live: Live, sender?: PushSender): void {
+  const { db, jobs, poll } = core;
   live.onJoin((userId, geohash) => rememberLastArea(db, userId, geohash));
   jobs.repeat('sweep-push-throttle', '* * * * *', () => dropLapsedTurns(core));
   if (sender) {
-    jobs.define<News>(JOB, (news) => announce(core, { sender, lookingAt: live.lookingAt }, news));
+    jobs.define(JOB, (news: News) => announce(core, { sender, lookingAt: live.lookingAt }, news));
   }
 
-  const takeNotes = coalesce(log, async () => {
+  poll(SECOND, async () => {
     await (sender ? queueNotes : discardNotes).execute(db);
-  });
-  const stop = clock.every(SECOND, takeNotes);
-  http.addHook('preClose', (done) => {
-    stop();
-    done();
   });
 }

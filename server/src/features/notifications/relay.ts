@@ -2,6 +2,7 @@
 import { PUSH_CHANNEL, SECOND } from '@hereabouts/common';
 import { chunk } from 'es-toolkit';
 import { z } from 'zod';
+import { codedError } from '../../core/logging';
 import type { Push, PushOutcome, PushSender } from './sender';
 
 /** Gorush's default `max_notification`. It refuses a longer request whole. */
@@ -55,8 +56,7 @@ async function post({ url, patienceMs = 20 * SECOND }: Relay, body: object): Pro
   });
   const reply = await response.text();
   if (response.ok) return JSON.parse(reply || '{}');
-  // The log keeps an error's code, but not its message.
-  throw Object.assign(new Error('The push relay refused'), { code: `HTTP_${response.status}` });
+  throw codedError('The push relay refused', `HTTP_${response.status}`);
 }
 
 function readOutcomes(pushes: Push[], reply: unknown): PushOutcome[] {

@@ -13,11 +13,14 @@ import { toUnmaskedMessage, type MessageRow } from '../messages/to-message';
 
 const PAGE = 50;
 
+// Narrower than ISO 8601, parts of which PostgreSQL refuses.
+const postedAt = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
+
 export const postCursorSchema = z
   .string()
   .describe('The `nextCursor` of the page before')
   .transform((cursor): unknown => cursor.split('_'))
-  .pipe(z.tuple([z.iso.datetime(), z.string().regex(/^\d{1,15}$/), z.uuid()]));
+  .pipe(z.tuple([postedAt, z.string().regex(/^\d{1,15}$/), z.uuid()]));
 
 interface Selection {
   geohash?: Geohash;

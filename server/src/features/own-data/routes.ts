@@ -23,7 +23,9 @@ export function ownDataRoutes(http: Http, core: Core): void {
     {
       schema: {
         summary: 'Your posts, newest first',
-        querystring: inArea.extend({ before: postCursorSchema.optional() }),
+        querystring: inArea.extend({
+          before: z.preprocess((given) => given || undefined, postCursorSchema.optional()),
+        }),
         response: { 200: ownPostsSchema },
       },
     },

@@ -5,8 +5,8 @@ import { pickLanguage, type Language } from '@hereabouts/common';
 import type { FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
-import { toRefusal } from '../../core/errors';
-import { malformedRequest, type Http } from '../../core/http/http';
+import type { Http } from '../../core/http/http';
+import { toHttpRefusal } from '../../core/http/refusals';
 import { translator } from '../../core/i18n';
 import { layout, STYLE_SOURCE, type Page } from './layout';
 
@@ -21,7 +21,7 @@ export async function addPages(
     await pages.register(accepts);
     await pages.register(formbody);
     pages.setErrorHandler((failure, request, reply) => {
-      const { status } = malformedRequest(failure) ?? toRefusal(failure, log);
+      const { status } = toHttpRefusal(failure, log);
       return sendPage(reply.status(status), failurePage(languageOf(request), status));
     });
     addRoutes(pages);

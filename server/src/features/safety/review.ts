@@ -55,14 +55,15 @@ export async function decide(core: Core, ruling: Ruling): Promise<void> {
     if (action === 'suspend' && authorId === moderatorId) throw new Refusal('own_message');
 
     await closeReports(room.db, messageId);
-    if (action === 'restore') await restoreMessages(room, [messageId]);
-    else await deleteMessages(room, [messageId]);
-    if (action === 'suspend' && authorId) await suspend(room.db, authorId, createdAt);
-
+    // Recorded first, so that removing the message unlinks this decision from it too.
     await room.db
       .insertInto('decisions')
       .values({ ...ruling, memberId: authorId, createdAt })
       .execute();
+    if (action === 'restore') await restoreMessages(room, [messageId]);
+    else await deleteMessages(room, [messageId]);
+    if (action === 'suspend' && authorId) await suspend(room.db, authorId, createdAt);
+
     return authorId;
   });
   if (action === 'suspend' && userId) core.signals.send('account:changed', { userId });

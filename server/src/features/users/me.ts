@@ -51,5 +51,4 @@ export async function changeMe(
       const taken = failure instanceof DatabaseError && failure.constraint === 'users_username';
       throw taken ? new Refusal('username_taken') : failure;
     });
-  if (othersWillSee) core.signals.send('account:changed', { userId });
 }

@@ -1,6 +1,8 @@
 // The operator's weather source: any address that answers with JSON.
 import { SECOND } from '@hereabouts/common';
+import { get } from 'es-toolkit/compat';
 import { z } from 'zod';
+import { codedError } from '../../core/logging';
 import type { WeatherSource } from './snapshots';
 
 const TIMEOUT = 3 * SECOND;
@@ -26,21 +28,13 @@ export function createJsonWeather(
     });
     if (!response.ok) {
       await response.body?.cancel();
-      // The log keeps an error's code and drops its message.
-      throw Object.assign(new Error('Refused'), { code: `HTTP_${response.status}` });
+      throw codedError('The weather source refused', `HTTP_${response.status}`);
     }
 
     const body = await response.json();
-    const [tempC, humidity, windMs] = readings.parse(fields.map((path) => valueAt(body, path)));
+    const [tempC, humidity, windMs] = readings.parse(
+      fields.map((path): unknown => get(body, path)),
+    );
     return { tempC, humidity: Math.round(humidity), windMs };
   };
-}
-
-function valueAt(body: unknown, path: string): unknown {
-  return path
-    .split('.')
-    .reduce(
-      (value, key): unknown => (value instanceof Object ? Reflect.get(value, key) : null),
-      body,
-    );
 }
