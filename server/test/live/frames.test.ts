@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { SECOND } from '@hereabouts/common';
 import fc from 'fast-check';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
@@ -61,7 +62,7 @@ test('any event with any input is answered, and never as the server’s own faul
   const outcomes = new Set();
   await fc.assert(
     fc.asyncProperty(fc.oneof(nearlyValid, wild), async (call) => {
-      server.clock.advance(6000);
+      server.clock.advance(6 * SECOND);
       const ack = await device.call(...call);
       outcomes.add(ack.error?.code ?? 'ok');
       expect(ack.ok || !['internal', 'unavailable'].includes(ack.error.code)).toBe(true);
@@ -155,6 +156,7 @@ test('a client that stops reading is dropped, and its neighbour misses nothing',
     await server.db.insertInto('messages').values(posts).execute();
     server.core.signals.send('room:changed', { geohash });
     await expect.poll(() => neighbour.heard('message:new').length).toBe(seq);
+    server.clock.advance(SECOND);
   }
 
   link.resume();

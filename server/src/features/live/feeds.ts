@@ -10,8 +10,11 @@ import { createLogReader, MAX_READ, type LogReader } from './log-reader';
 import { socketsOf, type LiveServer } from './sockets';
 
 const SWEEP_INTERVAL = 2 * SECOND;
-// After a costly broadcast the reader rests, so a busy room gathers messages by itself.
-const REST = { afterMs: 1, factor: 6, maxMs: 50 };
+
+// After a costly broadcast the reader rests, so a busy room gathers messages by itself. Past 50 ms
+// it rests only as long as it worked, which leaves half of the process for everything else.
+const COSTLY_MS = 1;
+const restAfter = (tookMs: number) => Math.min(6 * tookMs, Math.max(50, tookMs));
 
 interface Feed {
   followers: number;
@@ -43,7 +46,7 @@ export function createFeeds({ db, clock, log, metrics, prepare, signals }: Core,
     metrics.deliveries.inc((changed.length + posted.length) * feed.followers);
 
     if (hasMore) feed.wake();
-    else if (took > REST.afterMs) await pause(Math.min(REST.maxMs, REST.factor * took));
+    else if (took > COSTLY_MS) await pause(restAfter(took));
   }
 
   async function open(geohash: Geohash): Promise<Feed> {

@@ -33,9 +33,8 @@ export function startLive(http: Http, core: Core, messaging: Messaging) {
   );
   const joinHooks: JoinHook[] = [];
   const calls = createCalls(core, createHandlers(core, { messaging, feeds, presence, joinHooks }));
-  guardLinks(core, io);
   core.metrics.sample('sockets', 'Signed-in sockets', () => io.sockets.sockets.size);
-  const stopGuard = guardSockets(core, io);
+  const sweeps = [guardLinks(core, io), guardSockets(core, io), feeds.stop, presence.stop];
 
   io.on('connection', (socket) => {
     void socket.join(socket.data.userId);
@@ -56,9 +55,7 @@ export function startLive(http: Http, core: Core, messaging: Messaging) {
   });
 
   http.addHook('preClose', async () => {
-    stopGuard();
-    feeds.stop();
-    presence.stop();
+    for (const stop of sweeps) stop();
     await calls.drain();
     io.engine.close();
   });

@@ -1,4 +1,5 @@
 // One queue a room. Posts and votes that wait together commit together, in one statement.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal, type ErrorCode, type Geohash, type Message } from '@hereabouts/common';
 import type { Core } from '../../core/core';
 import { isOutage } from '../../core/errors';
@@ -73,6 +74,8 @@ export function createWriteQueue({ clock, metrics, prepare, signals }: Core): Wr
     while (queue.length > 0) {
       const batch = queue.splice(0, MAX_BATCH);
       await commit(geohash, batch).catch(() => commitSingly(geohash, batch));
+      // Calls that have arrived but are still unread belong in the next batch, not the one after.
+      if (queue.length > 0) await nextTurn();
     }
     queues.delete(geohash);
   }
