@@ -10,7 +10,7 @@ interface SignalPayloads {
   /** `local` is what the commit wrote. Like any field of that name, it stays in this process. */
   'room:changed': { geohash: Geohash; local?: Message[] };
   'presence:changed': { geohash: Geohash };
-  /** A session ended, or the account's profile or standing changed: check its sockets again. */
+  /** A session ended, or the account's standing changed: check its sockets again. */
   'account:changed': { userId: string };
   'blocks:changed': { userId: string };
   'vote:cast': { userId: string; socketId: string; vote: OwnVote };

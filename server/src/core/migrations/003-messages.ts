@@ -63,7 +63,7 @@ const views = sql`
         'seq', quoted.seq,
         'status', quoted.status,
         'author', (select card from authors where id = quoted.author_id),
-        'text', left(quoted.text, 140),
+        'text', quoted.text,
         'hasImage', quoted.image_url is not null
       )
       from messages quoted

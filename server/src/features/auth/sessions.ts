@@ -1,6 +1,8 @@
 // Sessions: random tokens, stored hashed, that die after 90 unused days.
 import { DAY, Refusal } from '@hereabouts/common';
+import { sql } from 'kysely';
 import type { Core } from '../../core/core';
+import type { Database } from '../../core/database/connect';
 import type { Caller } from '../../core/http/access';
 import { randomToken, sha256 } from '../../core/secrets';
 
@@ -28,10 +30,7 @@ export async function identifyCaller(
 ): Promise<Caller> {
   if (!token) throw new Refusal('unauthorized');
   const now = clock.now();
-  const session = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('suspensions', 'suspensions.authSubject', 'users.authSubject')
+  const session = await selectSessions(db)
     .select([
       'sessions.id',
       'userId',
@@ -42,7 +41,6 @@ export async function identifyCaller(
     ])
     .where('tokenHash', '=', sha256(token))
     .where('lastUsedAt', '>', new Date(now.getTime() - UNUSED_LIFETIME))
-    .where('deletedAt', 'is', null)
     .executeTakeFirst();
   if (!session) throw new Refusal('unauthorized');
 
@@ -61,6 +59,24 @@ export async function identifyCaller(
     moderator: session.moderator,
     suspended: session.suspensionId !== null,
   };
+}
+
+/** Those of the sessions that have not ended, and whose member is not suspended. */
+export async function inGoodStanding(db: Database, sessionIds: string[]): Promise<Set<string>> {
+  const sessions = await selectSessions(db)
+    .select('sessions.id')
+    .where(sql<boolean>`sessions.id = any(${sessionIds})`)
+    .where('suspensions.id', 'is', null)
+    .execute();
+  return new Set(sessions.map(({ id }) => id));
+}
+
+function selectSessions(db: Database) {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('suspensions', 'suspensions.authSubject', 'users.authSubject')
+    .where('deletedAt', 'is', null);
 }
 
 export async function endSession(

@@ -1,11 +1,10 @@
 // Only members in good standing hold a socket: checked at the handshake, and again while it is open.
 import { SECOND } from '@hereabouts/common';
-import { sql } from 'kysely';
 import { coalesce } from '../../core/coalesce';
 import type { Core } from '../../core/core';
 import { toRefusal } from '../../core/errors';
 import { requireAccess } from '../../core/http/access';
-import { bearerToken, identifyCaller } from '../auth/sessions';
+import { bearerToken, identifyCaller, inGoodStanding } from '../auth/sessions';
 import { socketsOf, type LiveServer, type LiveSocket } from './sockets';
 import { leaveRoom } from './visits';
 
@@ -53,17 +52,8 @@ async function admit(core: Core, socket: LiveSocket): Promise<void> {
 
 async function recheck({ db }: Core, sockets: LiveSocket[]): Promise<void> {
   if (sockets.length === 0) return;
-  const sessions = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('suspensions', 'suspensions.authSubject', 'users.authSubject')
-    .select('sessions.id')
-    .where(sql<boolean>`sessions.id = any(${sockets.map(({ data }) => data.sessionId)})`)
-    .where('users.deletedAt', 'is', null)
-    .where('suspensions.id', 'is', null)
-    .execute();
-
-  const welcome = new Set(sessions.map(({ id }) => id));
+  const sessionIds = sockets.map(({ data }) => data.sessionId);
+  const welcome = await inGoodStanding(db, sessionIds);
   for (const socket of sockets.filter(({ data }) => !welcome.has(data.sessionId))) {
     leaveRoom(socket);
     // Closing the transport makes the client connect again, and the refusal tells it why.

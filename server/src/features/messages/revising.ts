@@ -4,6 +4,7 @@ import { sql, type Expression, type SqlBool, type Updateable } from 'kysely';
 import type { Core } from '../../core/core';
 import type { Database } from '../../core/database/connect';
 import type { Tables } from '../../core/database/tables';
+import { NO_CONTENT } from './to-message';
 
 export interface LockedRoom {
   /** The transaction that holds the lock. */
@@ -42,12 +43,7 @@ export async function deleteMessages(room: LockedRoom, ids: string[]): Promise<v
     status: 'deleted',
     authorId: null,
     clientId: null,
-    text: null,
-    imageUrl: null,
-    imageWidth: null,
-    imageHeight: null,
-    imageThumbhash: null,
-    imageAlt: null,
+    ...NO_CONTENT,
     replyToId: null,
     likeCount: 0,
     dislikeCount: 0,

@@ -4,20 +4,22 @@ import type { Tables } from '../../core/database/tables';
 
 export type MessageRow = Tables['messageDetails'];
 
-const NO_CONTENT = {
+// Cut here: in a database made with no locale, SQL counts bytes and would split a character.
+const QUOTED_START = /^[^]{0,140}/u;
+
+export const NO_CONTENT = {
   text: null,
   imageUrl: null,
   imageWidth: null,
   imageHeight: null,
   imageThumbhash: null,
   imageAlt: null,
-  replyTo: null,
 } satisfies Partial<Message>;
 
 /** A message as any member may see it. */
 export function toMessage(row: MessageRow): Message {
   const message = toUnmaskedMessage(row);
-  return row.status === 'visible' ? message : { ...message, ...NO_CONTENT };
+  return row.status === 'visible' ? message : { ...message, ...NO_CONTENT, replyTo: null };
 }
 
 /** Keeps a hidden message's content: only for its review, and for its author's own data. */
@@ -38,12 +40,17 @@ export function toUnmaskedMessage(row: MessageRow): Message {
     imageHeight: row.imageHeight,
     imageThumbhash: row.imageThumbhash,
     imageAlt: row.imageAlt,
-    replyTo: quote && (quote.status === 'visible' ? quote : emptyQuote(quote, quote.status)),
+    replyTo: quote && toQuote(quote),
     likeCount: row.likeCount,
     dislikeCount: row.dislikeCount,
     status: row.status,
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+function toQuote(original: Quote): Quote {
+  if (original.status !== 'visible') return emptyQuote(original, original.status);
+  return { ...original, text: original.text?.match(QUOTED_START)?.[0] ?? null };
 }
 
 export function emptyQuote({ id, seq }: Quote, status: Quote['status']): Quote {
