@@ -1,5 +1,5 @@
 import { DAY, Refusal } from '@hereabouts/common';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { uploadForm } from '../support/pictures';
 import { refusal } from '../support/refusal';
 import { serverForFile } from '../support/server';
@@ -46,5 +46,20 @@ test('a removal that broke off is finished by the sweep, and nothing is served m
   expect((await ana.get(`${photoUrl}?size=preview`)).status).toBe(404);
 
   await server.runJobs('sweep-images');
+  expect(files.size).toBe(0);
+});
+
+test('an upload that outlives its account leaves no file', async () => {
+  const ana = await server.member();
+  vi.spyOn(imageStore, 'put').mockImplementationOnce(async (name, bytes) => {
+    await ana.delete('/me');
+    await server.runJobs();
+    files.set(name, bytes);
+  });
+
+  await ana.post('/images', uploadForm(SMALL_PHOTO));
+  expect(files.size).toBe(1);
+
+  await server.runJobs();
   expect(files.size).toBe(0);
 });

@@ -49,8 +49,9 @@ export const images = sql`
 
   create function release_waiting_uploads() returns trigger language plpgsql as $$
   begin
+    -- A locked one is being claimed by a post, which in turn waits for this user's row.
     perform release_image(url) from (
-      select url from images where uploader_id = old.id for update
+      select url from images where uploader_id = old.id for update skip locked
     ) as waiting;
     return null;
   end $$;

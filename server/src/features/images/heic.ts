@@ -22,10 +22,14 @@ const decoder = new Piscina<unknown, Decoded | undefined>({
 /** Upright and already shrunk, but still in the file's own colours. */
 export async function heicToJpeg(bytes: Buffer, { pagePrimary = 0, icc }: Metadata) {
   if (isCutShort(bytes)) throw new Refusal('image_damaged');
-  const decoded = await decoder.run(
-    { bytes, index: pagePrimary, maxPixels: LIMITS.imagePixels },
-    { signal: AbortSignal.timeout(TIMEOUT) },
-  );
+  const signal = AbortSignal.timeout(TIMEOUT);
+  const decoded = await decoder
+    .run({ bytes, index: pagePrimary, maxPixels: LIMITS.imagePixels }, { signal })
+    .catch((failure: unknown) => {
+      throw signal.aborted
+        ? new Refusal('image_damaged', 'The image takes too long to decode.')
+        : failure;
+    });
   if (!decoded) throw new Refusal('image_damaged');
 
   const { data, ...size } = decoded;

@@ -7,6 +7,7 @@ import {
   type Cover,
   type UploadedImage,
 } from '@hereabouts/common';
+import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Core } from '../../core/core';
 import { renderPicture } from './render';
@@ -39,5 +40,11 @@ export async function saveImage(
     .values({ url, uploaderId, expiresAt, ...measures })
     .execute();
   await Promise.all(IMAGE_SIZES.map((size) => store.put(fileName(url, size), files[size])));
+
+  // If the account was deleted meanwhile, its removal may have run before the files were there.
+  await sql`
+    select release_image(${url})
+    where not exists (select from images where url = ${url} and uploader_id is not null)
+  `.execute(db);
   return { imageUrl: url, ...measures };
 }
