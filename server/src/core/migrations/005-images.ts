@@ -26,7 +26,8 @@ export const images = sql`
 
   create function release_image(released text) returns void language sql strict as $$
     update images set uploader_id = null, expires_at = 'epoch' where url = released;
-    select graphile_worker.add_job('remove-image', to_json(released));
+    -- Behind all other jobs, so that a store that is down holds none of them up.
+    select graphile_worker.add_job('remove-image', to_json(released), priority => 2);
   $$;
 
   create function release_message_image() returns trigger language plpgsql as $$

@@ -1,6 +1,7 @@
 // Image files in any S3-compatible store.
 import { Refusal, SECOND } from '@hereabouts/common';
 import { AwsClient } from 'aws4fetch';
+import { codedError } from '../../core/logging';
 import type { ImageStore } from './store';
 
 const TIMEOUT = 10 * SECOND;
@@ -32,7 +33,7 @@ export function s3Store(address: string): ImageStore {
 
     const code = /<Code>(\w+)</.exec(reply.bytes.toString())?.[1] ?? `HTTP ${reply.status}`;
     if (code === 'NoSuchKey') return undefined;
-    throw Object.assign(new Error('The image store refused a call'), { code });
+    throw codedError('The image store refused a call', code);
   }
 
   return {
