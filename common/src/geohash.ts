@@ -15,7 +15,7 @@ export interface Point {
   lon: number;
 }
 
-export const MAX_GEOHASH_LENGTH = 6;
+const MAX_GEOHASH_LENGTH = 6;
 
 const ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 const BITS_PER_CHARACTER = 5;

@@ -16,7 +16,7 @@ export const NO_CONTENT = {
   imageAlt: null,
 } satisfies Partial<Message>;
 
-/** A message as any member may see it. */
+/** A message as every member may see it. */
 export function toMessage(row: MessageRow): Message {
   const message = toUnmaskedMessage(row);
   return row.status === 'visible' ? message : { ...message, ...NO_CONTENT, replyTo: null };

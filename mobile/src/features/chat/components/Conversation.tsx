@@ -44,7 +44,7 @@ export function Conversation({ area }: { area: Area }) {
       {failed ? (
         <FailedState error={failure} onRetry={revisit} />
       ) : log ? (
-        <EmptyState icon={MessageCircle} title={t('chat.empty')}>
+        <EmptyState icon={MessageCircle} title={t('chat.empty')} body={t('chat.openToAll')}>
           <BusierRangeHint area={area} />
         </EmptyState>
       ) : (
