@@ -1,5 +1,7 @@
 import { DAY, Refusal } from '@hereabouts/common';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { sql } from 'kysely';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { heicFile } from '../../tools/heic-file';
 import { uploadForm } from '../support/pictures';
 import { refusal } from '../support/refusal';
 import { serverForFile } from '../support/server';
@@ -62,4 +64,24 @@ test('an upload that outlives its account leaves no file', async () => {
 
   await server.runJobs();
   expect(files.size).toBe(0);
+});
+
+test('deleting an account does not wait for a post that is claiming its upload', async () => {
+  const ana = await server.member();
+  const url = await upload(ana);
+
+  await server.db.transaction().execute(async (post) => {
+    await sql`select claim_image(${url}, ${ana.id}, null, ${server.clock.now()})`.execute(post);
+    expect((await ana.delete('/me')).status).toBe(204);
+  });
+});
+
+test('a HEIC that runs out of time is refused', async () => {
+  const file = heicFile({ width: 64, height: 64, colourAt: () => [200, 120, 90] });
+  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
+  onTestFinished(() => timeout.mockRestore());
+
+  const reply = await (await server.member()).post('/images', uploadForm(file));
+  expect(reply).toMatchObject(refusal(415, 'image_damaged'));
+  expect(reply.body.error.message).toContain('too long');
 });
