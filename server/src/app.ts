@@ -81,7 +81,8 @@ export async function createServer(settings: Settings, adapters: ServerAdapters)
     async listen(): Promise<string> {
       const { HOST, PORT, METRICS_PORT } = settings;
       if (METRICS_PORT !== undefined) await core.metrics.serve(HOST, METRICS_PORT);
-      return http.listen({ host: HOST, port: PORT });
+      // Node's default queue of 511 overflows when a crowd connects at once.
+      return http.listen({ host: HOST, port: PORT, backlog: 4096 });
     },
     async close(): Promise<void> {
       await http.close();
