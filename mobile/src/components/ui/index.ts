@@ -20,6 +20,7 @@ export { Screen } from './Screen';
 export { Sheet } from './Sheet';
 export { SheetHeading } from './SheetHeading';
 export { Skeleton } from './Skeleton';
+export { Spinner } from './Spinner';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { showFailure, showToast } from './toast';

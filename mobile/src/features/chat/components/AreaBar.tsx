@@ -13,6 +13,9 @@ import { AreaSheet } from '../../map';
 import { WeatherChip } from '../../weather';
 import { useVisitStatus } from '../hooks/useChat';
 
+// The bar does not scroll, and must leave room for the keyboard. Its sheet has the name at any size.
+const LARGEST_SCALE = 1.4;
+
 export function AreaBar({ area }: { area: Area }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -29,7 +32,7 @@ export function AreaBar({ area }: { area: Area }) {
         >
           <View style={styles.line}>
             <View style={styles.shrink}>
-              <AreaTitle area={area} />
+              <AreaTitle area={area} largestScale={LARGEST_SCALE} />
             </View>
             <ChevronDown size={18} color={colors.muted} />
           </View>
@@ -54,7 +57,12 @@ function Presence({ area }: { area: Area }) {
   return (
     <View style={styles.line}>
       {online !== null && <View style={styles.dot} />}
-      <Text variant="small" tone="muted" style={styles.shrink}>
+      <Text
+        variant="small"
+        tone="muted"
+        maxFontSizeMultiplier={LARGEST_SCALE}
+        style={styles.shrink}
+      >
         {online === null
           ? standing
           : `${t('chat.online', { number: format.number(online) })} · ${standing}`}

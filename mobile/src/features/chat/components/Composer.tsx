@@ -4,7 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { IconButton, Text } from '../../../components/ui';
+import { IconButton, Problem, Text } from '../../../components/ui';
 import { useConnection } from '../../../core/network';
 import { makeStyles, radius, space, TOUCH_TARGET, typeScale, useTheme } from '../../../core/theme';
 import { useErrorText } from '../../../i18n';
@@ -12,7 +12,6 @@ import { AttachPhotoButton } from '../../photos';
 import { useMessage } from '../hooks/useChat';
 import { useComposer } from '../hooks/useComposer';
 import { useEnterToSend } from '../hooks/useEnterToSend';
-import { Problem } from './Problem';
 import { ReplyBar } from './ReplyBar';
 
 const COUNT_FROM = LIMITS.messageLength - 100;

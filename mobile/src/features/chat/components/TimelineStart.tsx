@@ -1,8 +1,8 @@
 // The top of the list. Its height never changes, since that would shift the messages under it.
 import type { MutationStatus } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Spinner, Text, Touchable } from '../../../components/ui';
 import { space, TOUCH_TARGET, useTheme } from '../../../core/theme';
 
 interface Props {
@@ -18,13 +18,7 @@ export function TimelineStart({ hasOlder, status, online, onLoad }: Props) {
 
   if (!hasOlder) return <View style={styles.slot} />;
   if (status === 'pending') {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.muted}
-        style={styles.slot}
-      />
-    );
+    return <Spinner label={t('common.loading')} color={colors.muted} style={styles.slot} />;
   }
   return (
     <Touchable disabled={!online} onPress={onLoad} style={styles.slot}>

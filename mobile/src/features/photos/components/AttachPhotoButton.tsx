@@ -3,8 +3,8 @@ import type { Area } from '@hereabouts/common';
 import { useNavigation } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { IconButton } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { IconButton, Spinner } from '../../../components/ui';
 import { useSession } from '../../../core/session';
 import { TOUCH_TARGET, useTheme } from '../../../core/theme';
 import { useChoosePhoto } from '../hooks/useChoosePhoto';
@@ -34,11 +34,7 @@ export function AttachPhotoButton({ area, disabled, getCaption, onSend }: Props)
   return (
     <>
       {preparing ? (
-        <ActivityIndicator
-          aria-label={t('photos.preparing')}
-          color={colors.accent}
-          style={styles.busy}
-        />
+        <Spinner label={t('photos.preparing')} color={colors.accent} style={styles.busy} />
       ) : (
         <IconButton icon={ImagePlus} label={t('photos.add')} disabled={disabled} onPress={start} />
       )}

@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Text } from '../../../components/ui';
+import { IconButton, Problem } from '../../../components/ui';
 import { makeStyles, radius, space, TOUCH_TARGET, typeScale, useTheme } from '../../../core/theme';
 
 interface Props {
@@ -22,11 +22,7 @@ export function CaptionBar({ caption, error, canSend, onChange, onSend }: Props)
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + space.sm }]}>
-      {error && (
-        <Text role="alert" variant="small" tone="danger">
-          {error}
-        </Text>
-      )}
+      {error && <Problem text={error} />}
       <View style={styles.line}>
         <TextInput
           multiline

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../components/ui';
 import { space, useTheme } from '../../../core/theme';
 
@@ -20,7 +20,13 @@ export function PreviewTools({ covering, described, onToggleCovering, onDescribe
   const { colors } = useTheme();
 
   return (
-    <View style={styles.tools}>
+    // With large text these give way, so that the caption stays above the keyboard.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.frame}
+      contentContainerStyle={styles.tools}
+    >
       {covering ? (
         <View aria-live="polite">
           <Text center variant="smallStrong">
@@ -54,11 +60,12 @@ export function PreviewTools({ covering, described, onToggleCovering, onDescribe
           onPress={onDescribe}
         />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 0 },
   tools: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   assurance: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   shrink: { flexShrink: 1 },

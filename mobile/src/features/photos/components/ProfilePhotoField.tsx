@@ -2,7 +2,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text, Touchable } from '../../../components/ui';
+import { Button, Problem, Touchable } from '../../../components/ui';
 import { radius, space } from '../../../core/theme';
 import { useChoosePhoto } from '../hooks/useChoosePhoto';
 import { useProfileUpload } from '../hooks/useProfileUpload';
@@ -48,9 +48,11 @@ export function ProfilePhotoField({ user, value, onChange, onUploadingChange }: 
 
       {upload.failure ? (
         <>
-          <Text center role="alert" variant="small" tone="danger" style={styles.failure}>
-            {t('photos.profile.failed', { reason: upload.failure })}
-          </Text>
+          <Problem
+            center
+            text={t('photos.profile.failed', { reason: upload.failure })}
+            style={styles.failure}
+          />
           <View style={styles.choices}>
             <Button variant="ghost" size="small" label={t('common.retry')} onPress={upload.retry} />
             <Button
