@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Session } from '../../../core/session';
 import type { UploadControls } from '../../../services/photos/upload';
 import type { PhotoDraft } from '../../photos';
-import { persisted } from './persisted';
+import { persisted } from '../../../services/persisted';
 import type { MessageRef, RoomLog } from './roomLog';
 
 /** Later than this the conversation has moved on, and sending is the member's call. */

@@ -2,7 +2,7 @@
 import { SECOND, type Message, type VoteValue } from '@hereabouts/common';
 import type { Session } from '../../../core/session';
 import { isOutage } from '../../../services/api';
-import { persisted } from './persisted';
+import { persisted } from '../../../services/persisted';
 
 const RETRY_AFTER = 3 * SECOND;
 
