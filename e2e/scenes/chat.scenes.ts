@@ -75,6 +75,23 @@ test('messages that are held up, hidden or odd', async ({ phone, member, shoot }
   await shoot(app, 'chat-too-long');
 });
 
+test('an older page that fails', async ({ phone, member, server, shoot, complaints }) => {
+  complaints.allow(UNREACHABLE);
+  await fillRoom(server, 51);
+  const app = await phone({ as: await member() });
+  await app.route('**/messages?before=*', (route) => route.abort('connectionreset'));
+  const retry = app.getByRole('button', { name: "Earlier messages didn't load" });
+  await expect(async () => {
+    await timeline(app).evaluate((list) => list.scrollBy(0, -list.scrollHeight));
+    await expect(retry).toBeVisible({ timeout: 2000 });
+  }).toPass();
+  await shoot(app, 'chat-older-failed');
+
+  await app.unrouteAll();
+  await retry.click();
+  await expect(row(app, 'Message 1')).toBeAttached();
+});
+
 test('loading, failed and empty', async ({ phone, member, shoot, complaints }) => {
   complaints.allow(UNREACHABLE);
   let giveUp;

@@ -18,9 +18,9 @@ import type { MessageRef, RoomLog } from '../sync/roomLog';
 import { ActionsSheet } from './ActionsSheet';
 import { Arrivals } from './Arrivals';
 import { DayHeading } from './DayHeading';
+import { EarlierMessages } from './EarlierMessages';
 import { JumpToLatest } from './JumpToLatest';
 import { MessageRow } from './MessageRow';
-import { TimelineStart } from './TimelineStart';
 import { UnsentRow } from './UnsentRow';
 
 // What the list draws ahead on a phone. In a browser it would draw twice as much.
@@ -42,11 +42,12 @@ export function Timeline({ area, log, unsent, looking }: Props) {
   const rows = useMemo(() => rowsOf(log, unsent), [log, unsent]);
 
   const [pressed, setPressed] = useState<MessageRef | null>(null);
-  const { follower, following, seenSeq, onViewableItemsChanged } = useReadingPlace(log);
+  const { follower, following, seenSeq, atOldest, onViewableItemsChanged } = useReadingPlace(log);
   const { attach, hold, goToRow, goToNewest, listProps } = follower;
-  const { goToOriginal, seeking, litId } = useGoToOriginal(area.geohash, goToRow);
+  const { goToOriginal, seeking, litId } = useGoToOriginal(area.geohash, log, goToRow);
   const taps = useRowTaps({ showActions: setPressed, showOriginal: goToOriginal, unfold: hold });
   const older = useMutation({ mutationFn: () => openRoom.loadOlder() });
+  const canLoadOlder = online && Boolean(log?.floor);
 
   // In a crowd, the window would otherwise be trimmed from under a search or the open sheet.
   const readerAt = following && !seeking && !pressed ? null : seenSeq;
@@ -89,20 +90,13 @@ export function Timeline({ area, log, unsent, looking }: Props) {
           maintainVisibleContentPosition={FROM_THE_BOTTOM}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          onStartReached={() => log?.floor && online && older.mutate()}
+          onStartReached={() => canLoadOlder && older.mutate()}
           onStartReachedThreshold={1}
-          ListHeaderComponent={
-            <TimelineStart
-              hasOlder={Boolean(log?.floor)}
-              status={older.status}
-              online={online}
-              onLoad={() => older.mutate()}
-            />
-          }
           onViewableItemsChanged={onViewableItemsChanged}
           {...listProps}
         />
       </Arrivals>
+      {canLoadOlder && atOldest && <EarlierMessages status={older.status} onLoad={older.mutate} />}
       {(!following || seeking) && (
         <JumpToLatest
           unseen={unseenCount(log, seenSeq, me.id)}

@@ -4,13 +4,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFailure, showToast } from '../../../components/ui';
-import { findMessage, type MessageRef } from '../sync/roomLog';
+import { findMessage, type MessageRef, type RoomLog } from '../sync/roomLog';
 import { useChat } from './useChat';
 
 const MOST_PAGES = 40;
 const LIT_FOR = 2 * SECOND;
 
-export function useGoToOriginal(geohash: Geohash, goToRow: (key: string) => Promise<void>) {
+export function useGoToOriginal(
+  geohash: Geohash,
+  shown: RoomLog | null,
+  goToRow: (key: string) => Promise<void>,
+) {
   const { t } = useTranslation();
   const { rooms, openRoom } = useChat();
   const stillOpen = () => openRoom.status.getState().geohash === geohash;
@@ -21,22 +25,24 @@ export function useGoToOriginal(geohash: Geohash, goToRow: (key: string) => Prom
       for (let page = 0; page < MOST_PAGES && isBelowWindow() && stillOpen(); page++) {
         await openRoom.loadOlder();
       }
-      return { id: findMessage(rooms.read(geohash), original)?.id };
+      return findMessage(rooms.read(geohash), original);
     },
     onSettled: (found, failure) => {
       if (!stillOpen()) return;
       if (failure) showFailure(failure);
-      else if (!found?.id) showToast({ text: t('chat.quote.tooFar') });
+      else if (!found) showToast({ text: t('chat.quote.tooFar') });
     },
   });
 
-  const { data: found, reset } = search;
+  const { data: found = null, reset } = search;
+  // The search can end a render before the list has its last page.
+  const litId = findMessage(shown, found)?.id;
   useEffect(() => {
-    if (!found?.id) return;
-    void goToRow(found.id);
+    if (!litId) return;
+    void goToRow(litId);
     const timer = setTimeout(reset, LIT_FOR);
     return () => clearTimeout(timer);
-  }, [found, goToRow, reset]);
+  }, [litId, goToRow, reset]);
 
-  return { goToOriginal: search.mutate, seeking: search.isPending, litId: found?.id };
+  return { goToOriginal: search.mutate, seeking: search.isPending, litId };
 }

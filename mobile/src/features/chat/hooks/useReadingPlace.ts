@@ -12,6 +12,7 @@ export function useReadingPlace(log: RoomLog | null) {
   const [following, setFollowing] = useState(true);
   const [follower] = useState(() => createFollower(setFollowing));
   const [seenSeq, setSeenSeq] = useState(newestSeq);
+  const [topSeq, setTopSeq] = useState(Infinity);
   if (following && seenSeq !== newestSeq) setSeenSeq(newestSeq);
 
   // After a long gap the window is replaced, and the reader's place is no longer in it.
@@ -33,10 +34,11 @@ export function useReadingPlace(log: RoomLog | null) {
     viewableItems,
   }) => {
     // The list reports after a delay, by when a row may have left it.
-    const seqs = viewableItems.map(({ item }: { item?: Row }) =>
-      item?.kind === 'message' ? item.message.seq : 0,
+    const seqs = viewableItems.flatMap(({ item }: { item?: Row }) =>
+      item?.kind === 'message' ? item.message.seq : [],
     );
     setSeenSeq((seen) => Math.max(seen, ...seqs));
+    setTopSeq(Math.min(...seqs));
   };
 
   return {
@@ -44,6 +46,7 @@ export function useReadingPlace(log: RoomLog | null) {
     following,
     /** The newest message that has been on screen. */
     seenSeq,
+    atOldest: topSeq <= (log?.messages[0]?.seq ?? Infinity),
     onViewableItemsChanged,
   };
 }

@@ -4,6 +4,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { Row } from './rows';
 
 const NEAR_END = 12;
+const MOST_ATTEMPTS = 3;
 
 export function createFollower(onChange: (following: boolean) => void) {
   let list: FlashListRef<Row> | null = null;
@@ -11,6 +12,13 @@ export function createFollower(onChange: (following: boolean) => void) {
   let travelling = false;
   let last = { offset: 0, height: 0 };
 
+  const rows = () => list?.props.data ?? [];
+  const indexOf = (key: string) => rows().findIndex((row) => row.key === key);
+
+  function isOnScreen(index: number) {
+    const shown = list?.computeVisibleIndices();
+    return shown && shown.startIndex <= index && index <= shown.endIndex;
+  }
   function follow(wanted: boolean) {
     following = wanted;
     onChange(wanted);
@@ -35,10 +43,13 @@ export function createFollower(onChange: (following: boolean) => void) {
     },
 
     goToRow: async (key: string) => {
-      const index = list?.props.data?.findIndex((row) => row.key === key) ?? -1;
       follow(false);
       travelling = true;
-      await list?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+      // A page that arrives just before or during the move throws it off.
+      for (let attempt = 0; attempt < MOST_ATTEMPTS; attempt++) {
+        await list?.scrollToIndex({ index: indexOf(key), viewPosition: 0.4, animated: false });
+        if (isOnScreen(indexOf(key))) break;
+      }
       travelling = false;
       followIfAtEnd();
     },
@@ -48,6 +59,10 @@ export function createFollower(onChange: (following: boolean) => void) {
       onContentSizeChange: (_width, height) => {
         // A list that no longer fills the screen cannot be scrolled back down.
         if (!following && height <= (list?.getWindowSize().height ?? 0) + NEAR_END) follow(true);
+        // Just after a trim the list ignores scrolling, and draws its end only if sent there itself.
+        if (following && height < last.offset) {
+          void list?.scrollToIndex({ index: rows().length - 1, viewPosition: 1, animated: false });
+        }
         stayAtEnd();
       },
       onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
