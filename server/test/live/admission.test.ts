@@ -24,6 +24,12 @@ test('a handshake is refused with its reason', async () => {
   await expect(connect(suspended)).rejects.toMatchObject(refusal('suspended'));
 });
 
+test('one member cannot hold sockets without end', async () => {
+  const ana = await server.member();
+  for (let held = 0; held < 30; held++) await connect(ana);
+  await expect(connect(ana)).rejects.toMatchObject(refusal('rate_limited'));
+});
+
 test('the bearer header admits too', async () => {
   const { url, token } = await server.member();
   const device = await connect({ url }, { extraHeaders: { authorization: `Bearer ${token}` } });

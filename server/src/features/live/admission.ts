@@ -1,5 +1,5 @@
 // Only members in good standing hold a socket: checked at the handshake, and again while it is open.
-import { SECOND } from '@hereabouts/common';
+import { Refusal, SECOND } from '@hereabouts/common';
 import { coalesce } from '../../core/coalesce';
 import type { Core } from '../../core/core';
 import { toRefusal } from '../../core/errors';
@@ -9,6 +9,8 @@ import { socketsOf, type LiveServer, type LiveSocket } from './sockets';
 import { leaveRoom } from './visits';
 
 const SWEEP_INTERVAL = 30 * SECOND;
+// Leaves room for several devices, and for the dead links that a bad connection leaves behind.
+const MAX_SOCKETS_EACH = 30;
 
 /** Returns a function that stops the sweep. */
 export function guardSockets(core: Core, io: LiveServer): () => void {
@@ -24,7 +26,7 @@ export function guardSockets(core: Core, io: LiveServer): () => void {
     }
     greeted.add(socket.conn);
 
-    admit(core, socket).then(
+    admit(core, io, socket).then(
       () => next(),
       (failure: unknown) => {
         const data = toRefusal(failure, log).toWire();
@@ -42,11 +44,12 @@ export function guardSockets(core: Core, io: LiveServer): () => void {
   return clock.every(SWEEP_INTERVAL, sweep);
 }
 
-async function admit(core: Core, socket: LiveSocket): Promise<void> {
+async function admit(core: Core, io: LiveServer, socket: LiveSocket): Promise<void> {
   const { auth, headers } = socket.handshake;
   const token = typeof auth.token === 'string' ? auth.token : bearerToken(headers.authorization);
   const caller = await identifyCaller(core, token);
   requireAccess(caller, 'member');
+  if (socketsOf(io, caller.userId).length >= MAX_SOCKETS_EACH) throw new Refusal('rate_limited');
   socket.data = { userId: caller.userId, sessionId: caller.sessionId, lastCallAt: 0 };
 }
 
