@@ -22,7 +22,7 @@ export function Overlays({ children }: { children: ReactNode }) {
         </View>
         <ConfirmHost />
       </PortalProvider>
-      <ToastHost />
+      <ToastHost atTop={covered} />
     </>
   );
 }

@@ -33,7 +33,8 @@ export function showFailure(error: unknown): void {
   showToast({ text: errorText(error) });
 }
 
-export function ToastHost() {
+/** While a sheet or a dialog is open, the toast moves up, out of the way of its buttons. */
+export function ToastHost({ atTop }: { atTop: boolean }) {
   const styles = useStyles();
   const { toast } = useToast();
   const insets = useSafeAreaInsets();
@@ -47,7 +48,7 @@ export function ToastHost() {
   }, [toast]);
 
   return (
-    <View style={[styles.dock, { bottom }]}>
+    <View style={[styles.dock, atTop ? { top: insets.top + space.sm } : { bottom }]}>
       {toast && (
         <Animated.View
           role="alert"

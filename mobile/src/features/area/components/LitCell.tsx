@@ -8,28 +8,20 @@ import { radius, useTheme } from '../../../core/theme';
 
 const CELL = { width: 78, height: 64 };
 const GAP = 6;
-const TINTS = [
-  'accentTint',
-  'subtle',
-  'accentHalo',
-  'subtle',
-  null,
-  'accentTint',
-  'accentHalo',
-  'accentTint',
-  'subtle',
-] as const;
 
 /** The lit cell shows an example code, or the icon when given one. */
 export function LitCell({ icon: Icon }: { icon?: LucideIcon }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [faint, warm] = colors.activity;
+  const quiet = colors.subtle;
+  const tints = [faint, quiet, warm, quiet, null, faint, warm, faint, quiet];
 
   return (
     <View aria-hidden style={styles.grid}>
-      {TINTS.map((tint, place) =>
+      {tints.map((tint, place) =>
         tint ? (
-          <View key={place} style={[styles.cell, { backgroundColor: colors[tint] }]} />
+          <View key={place} style={[styles.cell, { backgroundColor: tint }]} />
         ) : (
           <LinearGradient
             key={place}
