@@ -60,3 +60,24 @@ test('moderation and blocking', async ({ phone, member, shoot }) => {
   await expect(suspended.getByText('operator@example.org')).toBeVisible();
   await shoot(suspended, 'suspended');
 });
+
+test('a profile that is slow, fails and is gone', async ({ phone, member, shoot, complaints }) => {
+  complaints.allow(/status of (404|500)/);
+  const bo = await member({ username: 'bo_b' });
+  await bo.post('Moving out on Friday');
+  const app = await phone({ as: await member() });
+
+  const held = new Promise((resolve) => app.route(`**/users/${bo.id}`, resolve, { times: 1 }));
+  await press(app, 'Profile of bo_b');
+  const request = await held;
+  await shoot(app, 'profile-loading');
+
+  await request.fulfill({ status: 500, json: { error: { code: 'internal' } } });
+  await expect(app.getByText("That didn't load")).toBeVisible();
+  await shoot(app, 'profile-failed');
+
+  await bo.api.delete('/me');
+  await press(app, 'Try again');
+  await expect(app.getByText('This account no longer exists.')).toBeVisible();
+  await shoot(app, 'profile-gone');
+});
