@@ -6,8 +6,11 @@ import type { Core } from '../../core/core';
 import { createRosters } from './rosters';
 import { createSeats, type Seat, type Seats } from './seats';
 
-/** A crowd that arrives within this time costs one announcement. */
-const ANNOUNCEMENT_GAP_MS = 300;
+/**
+ * A crowd that arrives within this time costs one announcement. Each is a frame for everyone in the
+ * room, so a full room waits longer.
+ */
+const announcementGap = (listeners: number) => Math.min(300 + 2 * listeners, 3 * SECOND);
 const RENEWAL_INTERVAL = 5 * SECOND;
 
 interface Room {
@@ -41,7 +44,7 @@ export function createPresence(core: Core, announce: (geohash: Geohash, count: n
     if (count !== room.announcedCount) announce(geohash, count);
     room.announcedCount = count;
 
-    await pause(ANNOUNCEMENT_GAP_MS);
+    await pause(announcementGap(room.seats.size()));
     if (isDeserted(room) && rooms.get(geohash) === room) rooms.delete(geohash);
   }
 
