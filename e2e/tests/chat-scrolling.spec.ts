@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
 import { fillRoom, row, say, timeline } from '../support/chat';
+import { press } from '../support/controls';
 
 const jumpButton = (app) => app.getByRole('button', { name: 'Jump to latest' });
 const whole = { ratio: 0.95 };
@@ -100,4 +101,32 @@ test('a quote leads to its original, also one that is not loaded yet', async ({
     await expect(row(app, original)).toBeInViewport(whole);
     await jumpButton(app).click();
   }
+});
+
+test('under another screen the list goes on following, or holds the reader’s place', async ({
+  phone,
+  member,
+  server,
+}) => {
+  await fillRoom(server, 45, { uneven: true });
+  const app = await phone({ as: await member() });
+  async function visitProfile(text: string, first: number) {
+    await press(row(app, text), 'Profile of');
+    await expect(app.getByText('Joined')).toBeVisible();
+    await fillRoom(server, 2, { first });
+    await press(app, 'Back');
+  }
+
+  await visitProfile('Message 45', 46);
+  await expect(row(app, 'Message 47')).toBeInViewport(whole);
+  await restingPlace(app, 'Message 47');
+  await expect(jumpButton(app)).toBeHidden();
+
+  await timeline(app).evaluate((list) => list.scrollBy(0, -700));
+  await row(app, 'Message 39').scrollIntoViewIfNeeded();
+  const before = await restingPlace(app, 'Message 39');
+  await visitProfile('Message 39', 48);
+  await expect(jumpButton(app)).toHaveText('2');
+  expect(await restingPlace(app, 'Message 39')).toBeCloseTo(before, -0.5);
+  await expect(app.getByText('Show more')).toHaveCount(0);
 });

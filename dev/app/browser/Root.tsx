@@ -8,6 +8,7 @@ import { Launch } from '../Launch';
 import { TuckedPanel } from '../panel/TuckedPanel';
 import { adapters } from './adapters';
 import { Desk } from './Desk';
+import './covered-screens.css';
 
 const DESK_WIDTH = 900;
 const appAlone = window.parent !== window || sessionStorage.getItem('dev/panel') === 'hidden';
