@@ -205,7 +205,8 @@ test('signing out leaves no code, message, draft or photo on the phone', async (
   phone,
   member,
 }) => {
-  await (await member()).post('The lift works again');
+  const bo = await member();
+  await bo.post('The lift works again');
   const app = await phone({ as: await member({ username: 'river_fox' }) });
   await expect(row(app, 'The lift works again')).toBeVisible();
   await holdUploads(app);
@@ -231,4 +232,5 @@ test('signing out leaves no code, message, draft or photo on the phone', async (
   await expect(app.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect.poll(left).toEqual([]);
   expect((await app.member.api.get('/me')).status).toBe(401);
+  expect(await bo.join()).toMatchObject({ count: 1 });
 });

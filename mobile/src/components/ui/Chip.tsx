@@ -9,9 +9,11 @@ interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
   selected?: boolean;
   icon?: LucideIcon;
+  /** Takes its share of a row's width, and so needs little padding of its own. */
+  stretch?: boolean;
 }
 
-export function Chip({ label, selected, icon: Icon, style, ...rest }: Props) {
+export function Chip({ label, selected, icon: Icon, stretch, style, ...rest }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const tone = selected ? 'onAction' : 'secondary';
@@ -20,10 +22,10 @@ export function Chip({ label, selected, icon: Icon, style, ...rest }: Props) {
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      style={[styles.target, style]}
+      style={[styles.target, stretch && styles.stretch, style]}
       {...rest}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View style={[styles.pill, stretch && styles.snug, selected && styles.selected]}>
         {Icon && <Icon size={16} color={colors[tone]} />}
         <Text variant="smallStrong" tone={tone} style={!selected && styles.resting}>
           {label}
@@ -47,6 +49,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  stretch: { flexGrow: 1 },
+  snug: { paddingHorizontal: 6 },
   selected: { borderColor: colors.action, backgroundColor: colors.action },
   resting: { fontWeight: '500' },
 }));

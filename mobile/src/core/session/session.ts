@@ -38,6 +38,8 @@ export async function openSession(
 
 export function closeSession({ storage, realtime, queries }: Session): void {
   storage.seal();
+  // A link that only closes counts as online for another 30 s.
+  realtime.call('leave').catch(() => undefined);
   realtime.disconnect();
   queries.clear();
 }

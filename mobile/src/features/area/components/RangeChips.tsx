@@ -33,7 +33,7 @@ export function RangeChips() {
             accessibilityHint={rangeSize(range)}
             selected={range === selected}
             onPress={() => whereabouts.setState((before) => withRange(before, range))}
-            style={styles.grow}
+            stretch
           />
         ))}
       </View>
