@@ -16,6 +16,8 @@ const COMPILED = [
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
