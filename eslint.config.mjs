@@ -7,10 +7,14 @@ import { configs as typescript } from 'typescript-eslint';
 const TESTS = ['*/test/**', 'e2e/**', '**/vitest.*'];
 const APP = ['mobile/src/**', 'mobile/native/**', 'mobile/App.tsx', 'mobile/index.ts'];
 
+// A workspace can be imported by its path or by its package name.
+const workspaces = (...names) =>
+  names.flatMap((name) => [`./${name}`, `./node_modules/@hereabouts/${name}`]);
+
 const oneWay = [
-  { target: './common', from: ['./mobile', './server', './dev', './e2e', './bench'] },
-  { target: './server', from: ['./mobile', './dev', './e2e', './bench'] },
-  { target: './mobile', from: ['./server', './dev', './e2e', './bench'] },
+  { target: './common', from: workspaces('mobile', 'server', 'dev', 'e2e', 'bench') },
+  { target: './server', from: workspaces('mobile', 'dev', 'e2e', 'bench') },
+  { target: './mobile', from: workspaces('server', 'dev', 'e2e', 'bench') },
   { target: './server/src', from: './server/test' },
   { target: './server/src/core', from: './server/src/features' },
   { target: './mobile/src', from: ['./mobile/test', './mobile/native'] },
@@ -77,8 +81,13 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', 'dev/.data', 'mobile/android', 'mobile/ios']),
   expo,
   {
+    settings: {
+      'import/ignore': ['node_modules', '\\.(json|css)$'],
+      'import/cache': { lifetime: 600 },
+    },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Its pre-pass rebuilds the import graph over and over, which doubles the time of a run.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: [...oneWay, ...publicFaces] },
