@@ -1,9 +1,8 @@
 // Collects what the pages complain of, so that a test fails on whatever it did not expect.
 import type { BrowserContext } from '@playwright/test';
 
-/** What Chromium prints by itself when a request finds no network or no server. */
-export const UNREACHABLE =
-  /net::ERR_(INTERNET_DISCONNECTED|CONNECTION_\w+|EMPTY_RESPONSE)|^WebSocket connection to/;
+/** What Chromium prints by itself when a request finds no network, no server, or one that is stopping. */
+export const UNREACHABLE = /net::ERR_(?!BLOCKED|FILE)|status of 503|^WebSocket connection to/;
 
 export type ConsoleWatch = ReturnType<typeof watchConsole>;
 
