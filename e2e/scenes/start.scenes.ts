@@ -32,8 +32,7 @@ test('a start that goes wrong', async ({ phone, member, shoot, complaints }) => 
   await expect(app.getByText("Couldn't find your area")).toBeVisible();
   await shoot(app, 'start-no-fix');
 
-  await app.member.api.post('/auth/sign-out');
-  await app.reload();
+  await app.whileClosed(() => app.member.api.post('/auth/sign-out'));
   await expect(app.getByText('Sign-in failed, try again.')).toBeVisible();
   await shoot(app, 'start-sign-in-failed');
 });

@@ -69,6 +69,12 @@ export async function openPhone(
       complaints.allow(UNREACHABLE);
       await context.setOffline(true);
     },
+    /** Restarts the app, doing this while it is closed and so cannot notice. */
+    async whileClosed(work: () => Promise<unknown>) {
+      await page.goto('about:blank');
+      await work();
+      await page.goto(server.appUrl);
+    },
     goOnline: () => context.setOffline(false),
     toBackground: () => page.evaluate(setVisibility, 'hidden'),
     toForeground: () => page.evaluate(setVisibility, 'visible'),

@@ -84,8 +84,7 @@ test('a 401 clears the token and returns to Welcome, which says that sign-in fai
   expect(await stored()).toContain(app.member.token);
 
   complaints.allow(/status of 401/, UNREACHABLE);
-  await server.db.deleteFrom('sessions').execute();
-  await app.reload();
+  await app.whileClosed(() => server.db.deleteFrom('sessions').execute());
 
   await expect(app.getByText('Sign-in failed, try again.')).toBeVisible();
   await expect.poll(stored).not.toContain(app.member.token);
