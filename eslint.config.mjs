@@ -77,6 +77,8 @@ const colourLiteral = {
   message: 'Colours are tokens in core/theme.',
 };
 
+const LOOKS_ONLY_ONCE = ['check', 'uncheck', 'setChecked', 'isChecked', 'isVisible', 'isHidden'];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', 'dev/.data', 'mobile/android', 'mobile/ios']),
   expo,
@@ -143,6 +145,18 @@ export default defineConfig(
             include: ['.*[lL]abel', '.*[hH]int', 'title', 'body', 'placeholder', 'alt'],
           },
         },
+      ],
+    },
+  },
+  {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...LOOKS_ONLY_ONCE.map((property) => ({
+          property,
+          message: 'This does not wait for the app to draw. Use click and expect.',
+        })),
       ],
     },
   },

@@ -99,7 +99,9 @@ test('a deleted account’s messages lose their author, or go with it', async ({
   async function deleteAccount(app: Phone, { withMessages }) {
     await app.openTab('Settings');
     await press(app, 'Delete account');
-    if (withMessages) await app.getByRole('switch', { name: 'Also delete my messages' }).check();
+    const alsoMessages = app.getByRole('switch', { name: 'Also delete my messages' });
+    if (withMessages) await alsoMessages.click();
+    await expect(alsoMessages).toBeChecked({ checked: withMessages });
     await press(app.getByRole('dialog'), 'Delete account');
     await expect(app.getByText('Your account was deleted.')).toBeVisible();
     await expect(app.getByRole('button', { name: 'Sign in' })).toBeVisible();
