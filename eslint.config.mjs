@@ -88,8 +88,6 @@ export default defineConfig(
       'import/cache': { lifetime: 600 },
     },
     rules: {
-      // Its pre-pass rebuilds the import graph over and over, which doubles the time of a run.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: [...oneWay, ...publicFaces] },

@@ -4,7 +4,7 @@ import { createSystemPush } from '../../native/systemPush';
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  PermissionStatus: jest.requireActual('expo-modules-core').PermissionStatus,
+  PermissionStatus: jest.requireActual('expo').PermissionStatus,
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),

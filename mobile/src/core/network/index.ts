@@ -1,2 +1,2 @@
 export { onForegroundChange, useInForeground } from './foreground';
-export { connectionStore, useConnection, useKeepConnected, type Connection } from './connection';
+export { connectionStore, useConnection, useKeepConnected } from './connection';
