@@ -55,3 +55,10 @@ test('a mail that is refused is explained, and its address stays out of the log'
   expect(server.logLines.join()).toContain('A code could not be mailed');
   expect(server.logLines.join()).not.toContain('gone@');
 });
+
+test('mails that are refused use up none of the address’s allowance', async () => {
+  const { page } = await openSignIn(server);
+  for (let tries = 0; tries < 9; tries++) {
+    expect((await submit(server, page, { email: 'gone.again@example.org' })).status).toBe(503);
+  }
+});

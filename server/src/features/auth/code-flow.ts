@@ -12,7 +12,7 @@ import { authSubjectOf, parseAddress } from './addresses';
 import { codeMail } from './code-mail';
 import { codePage, emailPage, type Form } from './code-pages';
 import { issueCode, parseCode, redeemCode, type CodePurpose } from './email-codes';
-import { admitCode, forgiveAddress } from './throttle';
+import { admitCode, forgiveAddress, giveCodeBack } from './throttle';
 
 interface CodeFlow<Carried> {
   purpose: CodePurpose;
@@ -59,16 +59,15 @@ export function codeFlowRoutes<Carried extends Record<string, string>>(
     const address = parseAddress(email || sentTo);
     if (!address) return show(400, emailPage(form, email, 'invalid'));
 
-    const authSubject = authSubjectOf(core.settings.SECRET, address);
-    if (!(await admitCode(core, authSubject, request.ip))) {
-      return show(429, emailPage(form, address, 'throttled'));
-    }
+    const asker = { authSubject: authSubjectOf(core.settings.SECRET, address), ip: request.ip };
+    if (!(await admitCode(core, asker))) return show(429, emailPage(form, address, 'throttled'));
 
-    const { ticket, code } = await issueCode(core, purpose, authSubject);
+    const { ticket, code } = await issueCode(core, purpose, asker.authSubject);
     try {
       await mailer.send({ to: address, ...codeMail(language, purpose, code) });
     } catch (failure) {
       core.log.error({ failure }, 'A code could not be mailed');
+      await giveCodeBack(core, asker);
       return show(503, emailPage(form, address, 'unsent'));
     }
     return show(200, codePage(form, { ticket, sentTo: address }, sentTo ? 'resent' : undefined));
@@ -84,7 +83,7 @@ export function codeFlowRoutes<Carried extends Record<string, string>>(
     if (outcome === 'wrong') return show(400, codePage(form, sent, 'wrong'));
     if (outcome === 'dead') return show(400, emailPage(form, sent.sentTo, 'dead'));
 
-    await forgiveAddress(core, outcome.authSubject);
+    await forgiveAddress(core, { ...outcome, ip: request.ip });
     return finish(reply, { ...outcome, language, carried });
   });
 }
