@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@hereabouts/common';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { createMessaging } from '../../src/features/messages/messaging';
+import { dumpDatabase } from '../support/dump';
 import { serverForFile } from '../support/server';
 import { area, connect, freshRoom, joinRoom, postAs } from '../support/sockets';
 
 const server = await serverForFile();
 const stored = (room) =>
   server.db.selectFrom('messages').selectAll().where('geohash', '=', room).orderBy('seq').execute();
+const draft = (room) => ({ ...area(room), clientId: randomUUID(), text: 'Hi' });
 const times = <T>(count: number, make: (index: number) => T) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
@@ -51,7 +54,22 @@ test.each([
   const room = freshRoom();
   const device = await connect(await server.member());
   expect(await device.send(room, fields)).toMatchObject({ ok: false, error: { code } });
-  expect(await stored(room)).toEqual([]);
+  expect(await dumpDatabase(server.db)).not.toContain(`"${room}"`);
+});
+
+test('a room’s first post is not lost to a refusal that another process makes just then', async () => {
+  const elsewhere = createMessaging(server.core);
+  await times(10, async () => {
+    const [ana, room] = [await server.member(), freshRoom()];
+
+    await Promise.all([
+      expect(elsewhere.post(ana.id, { ...draft(room), replyToId: randomUUID() })).rejects.toThrow(),
+      server.messaging.post(ana.id, draft(room)),
+    ]);
+
+    const { body } = await ana.get(`/areas/${room}/changes?since=0`);
+    expect(body).toMatchObject({ revision: 1, messages: [{ seq: 1 }] });
+  });
 });
 
 test('a reply quotes the start of a message in the same room only', async () => {
@@ -139,8 +157,6 @@ describe('ten a minute', () => {
 });
 
 describe('posts that wait together', () => {
-  const draft = (room) => ({ ...area(room), clientId: randomUUID(), text: 'Hi' });
-
   test('commit together, in the order sent', async () => {
     const room = freshRoom();
     const members = await times(30, () => server.member());

@@ -159,7 +159,13 @@ const addPosts = sql`
       id, area, seq, seq, author_id, client_id, send_key, text, reply_to_id, at,
       image_url, image_width, image_height, image_thumbhash, image_alt
     from unnest(accepted);
-    update rooms set revision = head where geohash = area;
+
+    if head > 0 then
+      update rooms set revision = head where geohash = area;
+    else
+      -- Refusals use up no limit, so the rooms made for them could fill the table.
+      delete from rooms where geohash = area;
+    end if;
   end $$;
 `;
 
