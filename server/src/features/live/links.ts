@@ -6,7 +6,8 @@ import type { LiveServer, LiveSocket } from './sockets';
 
 // Far above what the app sends.
 const FLOOD = { windowMs: 10 * SECOND, packets: 2000, bytes: 4_000_000 };
-/** How much may wait behind the operating system's own full buffer, and for how long. */
+// How much may wait behind the operating system's own full buffer, and for how long. Frames sent
+// after a stuck write queue inside socket.io, where only the time bounds them.
 const BACKLOG = { bytes: 1_000_000, seconds: 10 };
 const CLOSING_TIME = SECOND;
 
