@@ -105,6 +105,15 @@ test('a repeated handshake closes the link', async () => {
   await expect.poll(() => link.readyState).toBe(WebSocket.CLOSED);
 });
 
+test('a link does not outlive its socket, where no limit would count it', async () => {
+  const { link, closed } = await rawLink(await server.member());
+  const heartbeat = once(link, 'message').then(() => 'still served');
+
+  link.send('41');
+
+  expect(await Promise.race([closed.then(() => 'closed'), heartbeat])).toBe('closed');
+});
+
 test('calls that pile up are refused', async () => {
   const room = freshRoom();
   const device = await connect(await server.member());

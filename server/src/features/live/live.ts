@@ -44,6 +44,8 @@ export function startLive(http: Http, core: Core, messaging: Messaging) {
         reason === 'ping timeout' ? HEARTBEAT.pingInterval + HEARTBEAT.pingTimeout : 0;
       const lastHeartbeat = core.clock.now().getTime() - silence;
       interruptVisit(socket, Math.max(lastHeartbeat, socket.data.lastCallAt));
+      // socket.io would keep the bare link, beyond the reach of sign-out and the limit on sockets.
+      socket.conn.close();
     });
   });
 
