@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { isOutage } from '../../src/core/errors';
 import {
   anonymiseMessages,
   dropVotes,
@@ -113,4 +115,25 @@ test('a revision touches only the room that it has locked', async () => {
   await reviseRoom(server.core, freshRoom(), (locked) => hideMessages(locked, [id]));
 
   expect((await ben.get(`/areas/${room}/messages`)).body.messages[0].status).toBe('visible');
+});
+
+test('a process that falls silent under a room’s lock loses it, and the room goes on', async () => {
+  const { room, ben, id, device } = await conversation();
+  // PostgreSQL keeps its own time, so the test shortens whatever limit it finds in force.
+  const hurry = sql`
+    select set_config(name, (setting::int / 1000)::text, true) as patience
+    from pg_settings where name = 'idle_in_transaction_session_timeout'`;
+
+  const stalled = reviseRoom(server.core, room, async (locked) => {
+    await hideMessages(locked, [id]);
+    expect((await hurry.execute(locked.db)).rows).toEqual([{ patience: '10ms' }]);
+    await device.post(room, 'Anyone there?');
+  });
+
+  await expect(stalled).rejects.toSatisfy(isOutage);
+  expect((await ben.get(`/areas/${room}/messages`)).body.messages).toMatchObject([
+    { id, status: 'visible' },
+    { text: 'Really?' },
+    { text: 'Anyone there?' },
+  ]);
 });
