@@ -53,6 +53,11 @@ export async function joinRoom(member: { url: string; token: string }, geohash: 
   return device;
 }
 
+/** Opens the room and leaves it again. */
+export async function visit(member: { url: string; token: string }, geohash: string) {
+  await (await joinRoom(member, geohash)).call('leave');
+}
+
 /** Posts once, and returns the message. */
 export async function postAs(
   member: { url: string; token: string },
