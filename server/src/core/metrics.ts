@@ -55,9 +55,10 @@ export function createMetrics(pool: Pool, redis: Redis | undefined) {
       labelNames: ['reason'],
     }),
 
-    async serve(host: string, port: number): Promise<void> {
+    /** Returns the address. */
+    serve(host: string, port: number): Promise<string> {
       collectDefaultMetrics({ register });
-      await endpoint.listen({ host, port });
+      return endpoint.listen({ host, port });
     },
     close: (): Promise<undefined> => endpoint.close(),
   };

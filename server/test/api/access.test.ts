@@ -1,4 +1,4 @@
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { describe, expect, test } from 'vitest';
 import { createHandlers } from '../../src/features/live/handlers';
 import { suspend } from '../../src/features/safety/suspensions';
@@ -8,14 +8,15 @@ import { accessTable, CALLERS, type Call } from './access-table';
 
 // HEAD shares its GET's options, and OPTIONS is only the CORS preflight.
 const added = [];
-subscribe('fastify.initialization', ({ fastify }) =>
+const noteRoutes = ({ fastify }) =>
   fastify.addHook('onRoute', ({ method, url }) => {
     if (!['HEAD', 'OPTIONS'].includes(method)) added.push({ fastify, route: `${method} ${url}` });
-  }),
-);
+  });
 
 const weather = async () => ({ tempC: 14, humidity: 60, windMs: 3 });
+subscribe('fastify.initialization', noteRoutes);
 const server = await serverForFile({ adapters: { weather } });
+unsubscribe('fastify.initialization', noteRoutes);
 const { routes, events } = accessTable(server);
 
 async function become(kind: string) {

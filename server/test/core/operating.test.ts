@@ -1,11 +1,10 @@
 import { expect, test } from 'vitest';
-import { freePort } from '../../tools/server-process';
 import { restClient } from '../support/members';
 import { serverForFile } from '../support/server';
 import { freshRoom, joinRoom } from '../support/sockets';
 
-const METRICS_PORT = Number(await freePort());
-const server = await serverForFile({ settings: { METRICS_PORT } });
+const server = await serverForFile();
+const metricsUrl = await server.core.metrics.serve('127.0.0.1', 0);
 
 test('metrics have a port of their own, and name no area or member', async () => {
   const room = freshRoom();
@@ -17,7 +16,7 @@ test('metrics have a port of their own, and name no area or member', async () =>
     await ana.get(path);
   await expect.poll(() => device.heard('message:new')).toHaveLength(1);
 
-  const { body } = await restClient(`http://127.0.0.1:${METRICS_PORT}`).get('/metrics');
+  const { body } = await restClient(metricsUrl).get('/metrics');
 
   expect(body.split('\n')).toEqual(
     expect.arrayContaining([

@@ -1,10 +1,11 @@
 import { DAY, Refusal } from '@hereabouts/common';
 import { sql } from 'kysely';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { heicFile } from '../../tools/heic-file';
 import { uploadForm } from '../support/pictures';
 import { refusal } from '../support/refusal';
 import { serverForFile } from '../support/server';
+import { holdTimeouts } from '../support/timeouts';
 import { SMALL_PHOTO, upload } from './support';
 
 // A store that can give out halfway through an image's files.
@@ -21,7 +22,10 @@ const imageStore = {
 };
 
 const server = await serverForFile({ adapters: { imageStore } });
-beforeEach(() => void (failing = false));
+beforeEach(() => {
+  files.clear();
+  failing = false;
+});
 
 test('the files of an upload that broke off are swept', async () => {
   failing = true;
@@ -78,8 +82,7 @@ test('deleting an account does not wait for a post that is claiming its upload',
 
 test('a HEIC that runs out of time is refused', async () => {
   const file = heicFile({ width: 64, height: 64, colourAt: () => [200, 120, 90] });
-  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
-  onTestFinished(() => timeout.mockRestore());
+  holdTimeouts().runOut();
 
   const reply = await (await server.member()).post('/images', uploadForm(file));
   expect(reply).toMatchObject(refusal(415, 'image_damaged'));

@@ -26,8 +26,10 @@ test('the sweep delivers what no signal announced, in order, however much it is'
 test('a post that changes before it is read arrives once, as new, in its place', async () => {
   const room = freshRoom();
   const ben = await server.member();
-  const old = await postUnheard(room);
   const device = await joinRoom(ben, room);
+  // Once this is heard, the read that the join began is over and cannot come upon the next posts.
+  const old = await postAs(await server.member(), room);
+  await expect.poll(() => device.heard('message:new')).toEqual([old]);
   const [first, second] = [await postUnheard(room), await postUnheard(room)];
   for (const { id } of [old, first]) await unheard.vote(ben.id, { messageId: id, value: 1 });
 
@@ -35,7 +37,7 @@ test('a post that changes before it is read arrives once, as new, in its place',
 
   await expect
     .poll(() => device.heard('message:new'))
-    .toMatchObject([{ id: first.id, likeCount: 1 }, { id: second.id }]);
+    .toMatchObject([old, { id: first.id, likeCount: 1 }, { id: second.id }]);
   expect(device.heard('message:update')).toMatchObject([{ id: old.id, likeCount: 1 }]);
 });
 

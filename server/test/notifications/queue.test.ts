@@ -1,10 +1,17 @@
 import { HOUR, MINUTE } from '@hereabouts/common';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
-import { DEAD_WORKER, serverWithPushes } from '../support/pushes';
+import { beforeEach, expect, test } from 'vitest';
+import { DEAD_WORKER } from '../support/jobs';
+import { serverWithPushes } from '../support/pushes';
 import { freshRoom } from '../support/sockets';
 
 const server = await serverWithPushes();
+
+beforeEach(async () => {
+  await sql`delete from unannounced_posts; delete from graphile_worker._private_jobs`.execute(
+    server.db,
+  );
+});
 
 const failOnce = () => server.send.mockRejectedValueOnce(new Error('The relay is down'));
 const waitingJobs = () => server.rowsOf('graphile_worker.jobs');

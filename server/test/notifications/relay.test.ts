@@ -5,6 +5,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createRelaySender } from '../../src/features/notifications/relay';
 import { serverWithPushes } from '../support/pushes';
 import { freshRoom } from '../support/sockets';
+import { holdTimeouts } from '../support/timeouts';
 
 // Answers as Gorush does with `sync: true`. A token's part after "!" is the error it meets.
 const gorush = { mood: 'well', requests: [] };
@@ -112,7 +113,12 @@ test.each([
 
 test.each(['stalling', 'trickling'])('a relay that is %s is given up on', async (mood) => {
   gorush.mood = mood;
-  await expect(relay({ patienceMs: 200 }).send([pushTo('google')])).rejects.toThrow(/abort/);
+  const timeouts = holdTimeouts();
+  const sending = relay().send([pushTo('google')]);
+  await expect.poll(() => gorush.requests).toHaveLength(1);
+
+  timeouts.runOut();
+  await expect(sending).rejects.toThrow(/abort/);
 });
 
 test('through the queue, a failure is retried and logged without token or area', async () => {

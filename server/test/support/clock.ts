@@ -1,8 +1,11 @@
 // A clock that stands still until a test moves it.
 import { createClock } from '@sinonjs/fake-timers';
 
+// Always the same, so that no test depends on the time of day at which it runs.
+const START = new Date('2030-01-01T12:00:00Z');
+
 export function createTestClock() {
-  const timers = createClock(Date.now(), Infinity);
+  const timers = createClock(START, Infinity);
   return {
     now: () => new Date(timers.now),
     after(ms: number, run: () => void) {

@@ -8,8 +8,6 @@ import type { Member } from './members';
 import { serverForFile } from './server';
 import { area } from './sockets';
 
-export const DEAD_WORKER = 'a process that crashed';
-
 export async function serverWithPushes(relay?: PushSender) {
   const sent: Push[] = [];
   const send = vi.fn(async (pushes: Push[]) => {
@@ -31,15 +29,6 @@ export async function serverWithPushes(relay?: PushSender) {
     await expect.poll(() => rowsOf('unannounced_posts')).toEqual([]);
   }
 
-  // The queue records how a job ended only after the run has returned.
-  async function runJobs(...repeating: string[]) {
-    await server.runJobs(...repeating);
-    const isRunning = ({ lockedBy }) => lockedBy !== null && lockedBy !== DEAD_WORKER;
-    await expect
-      .poll(async () => (await rowsOf('graphile_worker.jobs')).some(isRunning))
-      .toBe(false);
-  }
-
   const post = async (room: string, author?: Member) =>
     server.messaging.post((author ?? (await server.member())).id, {
       ...area(room),
@@ -54,7 +43,6 @@ export async function serverWithPushes(relay?: PushSender) {
     rowsOf,
     withDevice,
     queue,
-    runJobs,
     post,
 
     /** A member with a device, who has starred the room. */
@@ -68,7 +56,7 @@ export async function serverWithPushes(relay?: PushSender) {
     async announce(room: string, author?: Member) {
       const message = await post(room, author);
       await queue();
-      await runJobs();
+      await server.runJobs();
       return message;
     },
 
@@ -77,7 +65,7 @@ export async function serverWithPushes(relay?: PushSender) {
       await sql`
         select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())
       `.execute(server.db);
-      await runJobs();
+      await server.runJobs();
     },
   };
 }

@@ -4,13 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll } from 'vitest';
 import { createServer, type ServerAdapters } from '../../src/app';
-import { addJob } from '../../src/core/jobs';
 import { createLog } from '../../src/core/logging';
 import type { Mail } from '../../src/core/mail';
 import type { Settings } from '../../src/core/settings';
 import { folderStore } from '../../src/features/images/folder-store';
 import { createScratchDatabase } from '../../tools/local-postgres';
 import { createTestClock } from './clock';
+import { runJobs } from './jobs';
 import { createMember, restClient } from './members';
 
 export const TEST_SETTINGS = {
@@ -60,11 +60,7 @@ export async function startTestServer({ settings, adapters, encoding }: Override
     db: core.db,
     stranger: restClient(url),
     member: (user = {}) => createMember(core, url, user),
-    /** Runs the jobs that are due, after queueing the named repeating ones. */
-    async runJobs(...repeating: string[]) {
-      for (const name of repeating) await addJob(core.db, name, {});
-      await core.jobs.drain();
-    },
+    runJobs: (...repeating: string[]) => runJobs(core, repeating),
     async close() {
       await server.close();
       await rm(mediaFolder, { recursive: true, force: true });

@@ -5,6 +5,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createJsonWeather } from '../../src/features/weather/json-source';
 import { serverForFile } from '../support/server';
 import { freshRoom } from '../support/sockets';
+import { holdTimeouts } from '../support/timeouts';
 
 const FIELDS = ['now.0.temp', 'now.0.humidity', 'wind.speed'];
 const report = (temp: unknown = 14.2, humidity: unknown = 61.6, speed: unknown = '3.4') =>
@@ -27,10 +28,10 @@ beforeEach(() => {
 });
 afterAll(() => void upstream.close().closeAllConnections());
 
-const patient = createJsonWeather(template, FIELDS, MINUTE);
-let source;
-beforeEach(() => void (source = patient));
-const server = await serverForFile({ adapters: { weather: (center) => source(center) } });
+let timeouts;
+beforeEach(() => void (timeouts = holdTimeouts()));
+
+const server = await serverForFile({ adapters: { weather: createJsonWeather(template, FIELDS) } });
 const withoutSource = await serverForFile();
 const member = await server.member();
 const ask = (geohash: string) => member.get(`/weather?geohash=${geohash}`);
@@ -108,8 +109,11 @@ test.each([
   ['stops halfway', (response) => response.write('{"now":')],
 ])('a source that %s is given up on', async (_name, stall) => {
   answer = stall;
-  source = createJsonWeather(template, FIELDS, 100);
-  expect(await ask(freshRoom())).toMatchObject(UNAVAILABLE);
+  const weather = ask(freshRoom());
+  await expect.poll(() => seen).toHaveLength(1);
+
+  timeouts.runOut();
+  expect(await weather).toMatchObject(UNAVAILABLE);
 });
 
 test('a room is read while its weather is still awaited', async () => {

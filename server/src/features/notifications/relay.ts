@@ -7,6 +7,7 @@ import type { Push, PushOutcome, PushSender } from './sender';
 
 /** Gorush's default `max_notification`. It refuses a longer request whole. */
 const PUSHES_A_REQUEST = 100;
+const PATIENCE = 20 * SECOND;
 const GORUSH_IOS = 1;
 const GORUSH_ANDROID = 2;
 // Gorush passes on APNs's reason or FCM's sentence, and no code.
@@ -25,7 +26,6 @@ interface Relay {
   url: string;
   /** The iOS app's bundle identifier, which APNs calls its topic. */
   iosTopic: string;
-  patienceMs?: number;
 }
 
 export function createRelaySender(relay: Relay): PushSender {
@@ -34,14 +34,14 @@ export function createRelaySender(relay: Relay): PushSender {
       const outcomes: PushOutcome[] = [];
       for (const batch of chunk(pushes, PUSHES_A_REQUEST)) {
         const notifications = batch.map((push, index) => toGorush(push, index, relay.iosTopic));
-        outcomes.push(...readOutcomes(batch, await post(relay, { notifications })));
+        outcomes.push(...readOutcomes(batch, await post(relay.url, { notifications })));
       }
       return outcomes;
     },
   };
 }
 
-async function post({ url, patienceMs = 20 * SECOND }: Relay, body: object): Promise<unknown> {
+async function post(url: string, body: object): Promise<unknown> {
   const { origin, pathname, search, username, password } = new URL(url);
   const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString('base64');
   const response = await fetch(origin + pathname + search, {
@@ -52,7 +52,7 @@ async function post({ url, patienceMs = 20 * SECOND }: Relay, body: object): Pro
     },
     body: JSON.stringify(body),
     redirect: 'error',
-    signal: AbortSignal.timeout(patienceMs),
+    signal: AbortSignal.timeout(PATIENCE),
   });
   const reply = await response.text();
   if (response.ok) return JSON.parse(reply || '{}');

@@ -15,16 +15,12 @@ const measure = (min: number, max: number) =>
 const readings = z.tuple([measure(-95, 65), measure(0, 100), measure(0, 120)]);
 
 /** `fields` are the dotted paths of the temperature, the humidity and the wind, in that order. */
-export function createJsonWeather(
-  template: string,
-  fields: readonly string[],
-  timeoutMs = TIMEOUT,
-): WeatherSource {
+export function createJsonWeather(template: string, fields: readonly string[]): WeatherSource {
   return async ({ lat, lon }) => {
     const address = template.replaceAll('{lat}', String(lat)).replaceAll('{lon}', String(lon));
     const response = await fetch(address, {
       headers: { accept: 'application/json', 'user-agent': 'Hereabouts' },
-      signal: AbortSignal.timeout(timeoutMs),
+      signal: AbortSignal.timeout(TIMEOUT),
     });
     if (!response.ok) {
       await response.body?.cancel();
