@@ -15,6 +15,8 @@ export function memorySocket() {
     events.emit('link', link);
   };
 
+  const cut = () => setLink({ up: false });
+
   /** Replace one to change the server's answer; throw a Refusal to refuse. */
   const handlers = {
     join: jest.fn(async () => ({ count: 1 })),
@@ -30,8 +32,11 @@ export function memorySocket() {
     emit: (event: string, ...payload) => void (up && events.emit(event, ...payload)),
     setReachable(value: boolean) {
       reachable = value;
+      if (up) cut();
       setLink({ up: value });
     },
+    /** Ends the link, and leaves the next attempt to the test. */
+    cut,
     refuse: (code) => setLink({ up: false, refusal: new Refusal(code) }),
     realtime: {
       connect: () => void (up || setLink({ up: reachable })),

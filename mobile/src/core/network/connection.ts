@@ -1,12 +1,19 @@
 // Whether the server can be reached, from what the device and the socket each report.
+import { SECOND } from '@hereabouts/common';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
+import type { Link } from '../../services/realtime';
 import { perSession, useSession, type Session } from '../session';
 import { onForegroundChange } from './foreground';
 
-/** `connecting` is only the first attempt, which deserves no offline banner. */
+const TIME_TO_MEND = 2 * SECOND;
+
+/**
+ * `connecting` is the first attempt, at launch or after a cut. Most succeed at once, as on a return
+ * to the foreground, and going offline for them would flash the banner and close the keyboard.
+ */
 export type Connection = 'connecting' | 'online' | 'offline';
 
 export const connectionStore = perSession(() => createStore<Connection>(() => 'connecting'));
@@ -25,16 +32,28 @@ function keepConnected(session: Session): () => void {
   const { realtime, queries } = session;
   const connection = connectionStore(session);
   let deviceOnline = true;
+  let wasDown = false;
+  let mending: ReturnType<typeof setTimeout> | undefined;
+
+  function follow({ up }: Link) {
+    clearTimeout(mending);
+    if (up) {
+      connection.setState('online');
+      if (wasDown) void queries.invalidateQueries();
+    } else if (deviceOnline && connection.getState() === 'online') {
+      connection.setState('connecting');
+      mending = setTimeout(() => connection.setState('offline'), TIME_TO_MEND);
+    } else {
+      connection.setState('offline');
+    }
+    wasDown = !up;
+  }
 
   // Otherwise NetInfo probes a Google address on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   const subscriptions = [
-    realtime.onLink(({ up }) => {
-      const wasOffline = connection.getState() === 'offline';
-      connection.setState(up ? 'online' : 'offline');
-      if (up && wasOffline) void queries.invalidateQueries();
-    }),
+    realtime.onLink(follow),
     NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected === null || isConnected === deviceOnline) return;
       deviceOnline = isConnected;
@@ -52,6 +71,7 @@ function keepConnected(session: Session): () => void {
 
   return () => {
     realtime.disconnect();
+    clearTimeout(mending);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }
