@@ -23,6 +23,8 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    // Time passes only while a test waits, so a slow computer changes no outcome.
+    fakeTimers: { enableGlobally: true },
     transformIgnorePatterns: [
       `/node_modules/(?!${COMPILED.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

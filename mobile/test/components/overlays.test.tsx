@@ -18,7 +18,6 @@ function ask(title: string) {
 
 afterEach(() => {
   jest.restoreAllMocks();
-  jest.useRealTimers();
 });
 
 test('a question is answered by its buttons, and declined when another replaces it', async () => {
@@ -83,7 +82,6 @@ test('a dialog is not remounted when the sheet beneath it leaves', () => {
 });
 
 test('a toast leaves when its action is taken, or by itself', () => {
-  jest.useFakeTimers();
   const onPress = jest.fn();
   render(<Overlays>{null}</Overlays>);
 

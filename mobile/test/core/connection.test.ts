@@ -14,9 +14,6 @@ async function startTyping() {
   return phone;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a cut that mends at once holds Send back, but shows no banner and leaves the keyboard', async () => {
   const { socket } = await startTyping();
 

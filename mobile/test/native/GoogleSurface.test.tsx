@@ -21,8 +21,6 @@ jest.mock('react-native-maps', () => {
   };
 });
 
-jest.useFakeTimers();
-
 const google = () => screen.getByTestId('google');
 const centerOf = (cell: string) => ({
   latitude: cellCenter(cell).lat,

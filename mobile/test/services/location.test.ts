@@ -82,7 +82,6 @@ test.each([
 });
 
 test('it gives up after 10 s', async () => {
-  jest.useFakeTimers();
   const settled = jest.fn();
   void locate(device({}, { getCurrentPositionAsync: () => new Promise(() => {}) })).then(settled);
 
@@ -90,7 +89,6 @@ test('it gives up after 10 s', async () => {
   expect(settled).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
   expect(settled).toHaveBeenCalledWith({ status: 'noFix' });
-  jest.useRealTimers();
 });
 
 test.each([

@@ -1,7 +1,5 @@
 // Stands in for native code, with each library's own mock where it has one.
 import 'react-native-gesture-handler/jestSetup';
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import '../../src/i18n';
 
@@ -36,14 +34,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The real bottom sheet, whose scroll view has no native handle here.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
-// With a cold cache, Jest compiles lazily loaded modules while a test is already waiting.
-configure({ asyncUtilTimeout: 15_000 });
 setUpTests();
-
-// react-query's five-minute cache timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, ms) => setTimeout(run, ms).unref(),
-  setInterval: (run, ms) => setInterval(run, ms).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});

@@ -3,6 +3,7 @@ import { SECOND } from '@hereabouts/common';
 import {
   dehydrate,
   hydrate,
+  notifyManager,
   QueryClient,
   type DehydratedState,
   type Query,
@@ -11,6 +12,9 @@ import { isOutage } from '../../services/api';
 import type { SessionStorage } from './sessionStorage';
 
 const STORAGE_KEY = 'queries.1';
+
+// By default a query is drawn a frame after a store, so a counted vote would blink off and on.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 /** Spread into a small query's options to keep its data on the phone. */
 export const SAVED_QUERY = { meta: { saved: true }, gcTime: Infinity };

@@ -13,7 +13,6 @@ const HISTORY = 'GET /areas/:geohash/messages';
 const pass = (ms = 3 * SECOND) => jest.advanceTimersByTimeAsync(ms);
 const never = () => new Promise(() => {});
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 function start(disk = new Map()) {

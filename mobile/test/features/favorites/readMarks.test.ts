@@ -6,9 +6,6 @@ import { createApi } from '../../../src/services/api';
 import { memoryFavorites } from '../../support/memoryFavorites';
 import { memoryRest } from '../../support/memoryRest';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function reader(unreadCount = 3) {
   const rest = memoryRest(memoryFavorites({ geohash: 'u33d9k', unreadCount, lastReadSeq: 7 }));
   const session = { api: createApi('http://127.0.0.1', 'token'), queries: new QueryClient() };
