@@ -143,6 +143,12 @@ test('the eleventh message gets "Slow down.", and waits in its own room through 
   await range(app, 'Neighborhood').click();
   await expect(composer(app)).toHaveValue('A draft for the street');
 
+  await (await member()).post('Said later');
+  const topOf = async (text: string) => (await row(app, text).boundingBox()).y;
+  await expect
+    .poll(async () => (await topOf('Said later')) - (await topOf('The eleventh')))
+    .toBeGreaterThan(0);
+
   server.clock.advance(MINUTE);
   await app.getByRole('button', { name: 'Retry' }).click();
   await expect(row(app, 'The eleventh')).toHaveAccessibleName(/0 likes/);

@@ -57,3 +57,15 @@ test('each local day gets a heading, but not one that may go on in an older page
       .join('');
   expect([kinds(null), kinds(5)]).toEqual(['dmmdmm', 'mmdmm']);
 });
+
+test('a failed message stays where it failed, and one on its way goes last', () => {
+  const messages = [5, 6, 7].map((seq) => aMessage({ seq, id: `${seq}` }));
+  const failed = (clientId, failedAfter) => ({ clientId, failure: 'rate_limited', failedAfter });
+  const outbox = [
+    { clientId: 'retried', failure: null },
+    ...[failed('first', 5), failed('second', 5), failed('latest', 7), failed('ancient', 2)],
+  ];
+
+  const keys = rowsOf({ messages, cursor: 7, floor: 5 }, outbox).map(({ key }) => key);
+  expect(keys).toEqual(['5', 'first', 'second', '6', '7', 'latest', 'retried', 'ancient']);
+});

@@ -3,17 +3,17 @@ import type { FlashListProps } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { createFollower } from '../rules/follower';
 import type { Row } from '../rules/rows';
-import type { RoomLog } from '../sync/roomLog';
+import { newestSeq, type RoomLog } from '../sync/roomLog';
 import { useChat } from './useChat';
 
 export function useReadingPlace(log: RoomLog | null) {
-  const newestSeq = log?.messages.at(-1)?.seq ?? 0;
+  const newest = newestSeq(log);
   const { outbox } = useChat();
   const [following, setFollowing] = useState(true);
   const [follower] = useState(() => createFollower(setFollowing));
-  const [seenSeq, setSeenSeq] = useState(newestSeq);
+  const [seenSeq, setSeenSeq] = useState(newest);
   const [topSeq, setTopSeq] = useState(Infinity);
-  if (following && seenSeq !== newestSeq) setSeenSeq(newestSeq);
+  if (following && seenSeq !== newest) setSeenSeq(newest);
 
   // After a long gap the window is replaced, and the reader's place is no longer in it.
   const placeIsGone = seenSeq < (log?.floor ?? 0);

@@ -1,4 +1,4 @@
-// The list's rows: the messages with a heading for each day, then what is still unsent.
+// The list's rows: the messages with a heading for each day, and what is still unsent.
 import type { Message } from '@hereabouts/common';
 import { endOfDay } from 'date-fns/endOfDay';
 import type { Unsent } from '../sync/outbox';
@@ -23,8 +23,24 @@ export function rowsOf(log: RoomLog | null, outbox: readonly Unsent[]): Row[] {
     }
     rows.push({ kind: 'message', key: message.id, message });
   }
-  for (const unsent of outbox) rows.push({ kind: 'unsent', key: unsent.clientId, unsent });
+  for (const unsent of outbox) {
+    const place = placeAmong(rows, unsent, log?.floor ?? 0);
+    rows.splice(place, 0, { kind: 'unsent', key: unsent.clientId, unsent });
+  }
   return rows;
+}
+
+// A failed message stays where it failed, or it would bury all that is newer. Once that place has
+// left the window it returns to the end, where it cannot be forgotten.
+function placeAmong(rows: Row[], { failedAfter = -1 }: Unsent, floor: number): number {
+  if (failedAfter < floor) return rows.length;
+  const next = rows.findIndex((row) =>
+    row.kind === 'message'
+      ? row.message.seq > failedAfter
+      : row.kind === 'unsent' && !row.unsent.failure,
+  );
+  if (next === -1) return rows.length;
+  return rows[next - 1]?.kind === 'day' ? next - 1 : next;
 }
 
 /** The visible messages by others below the newest one that the reader has seen. */

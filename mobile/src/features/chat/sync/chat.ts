@@ -3,10 +3,11 @@
 // The way of a message: the composer calls `outbox.send`, which calls `message:send`. The server
 // commits it and broadcasts `message:new`. A neighbour's `visit` hears that and merges it into the
 // room's log, which is the query that their list shows.
-import type { Message } from '@hereabouts/common';
+import type { Area, Message } from '@hereabouts/common';
 import type { Session } from '../../../core/session';
 import { createOpenRoom } from './openRoom';
 import { createOutbox, type PhotoCarrier } from './outbox';
+import { newestSeq } from './roomLog';
 import { createRooms } from './rooms';
 import { createVotes } from './votes';
 
@@ -16,10 +17,15 @@ export function createChat(
   session: Pick<Session, 'api' | 'realtime' | 'queries' | 'storage'>,
   { photos, onVoteRefused }: { photos: PhotoCarrier; onVoteRefused: (refusal: unknown) => void },
 ) {
-  const outbox = createOutbox(session, photos, acknowledged);
-  const votes = createVotes(session, acknowledged, onVoteRefused);
   const rooms = createRooms(session, (log) => outbox.settle(log));
+  const outbox = createOutbox(session, photos, { onSent: acknowledged, newestIn });
+  const votes = createVotes(session, acknowledged, onVoteRefused);
   const openRoom = createOpenRoom(session, rooms);
+
+  function newestIn({ geohash }: Area): number | undefined {
+    const log = rooms.read(geohash);
+    return log ? newestSeq(log) : undefined;
+  }
 
   // Saved at once, because the outbox or the votes are about to forget it.
   function acknowledged(message: Message): void {

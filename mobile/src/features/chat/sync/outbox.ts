@@ -23,6 +23,8 @@ export interface Unsent extends Written {
   triedAt: number;
   /** Null while it is on its way. */
   failure: ErrorCode | null;
+  /** The room's newest `seq` when it failed, which is where it stays. */
+  failedAfter?: number;
   /** Set once the photo is uploaded. */
   imageUrl?: string;
 }
@@ -32,10 +34,15 @@ export interface PhotoCarrier {
   discard: (photo: PhotoDraft) => void;
 }
 
+interface Surroundings {
+  onSent: (message: Message) => void;
+  newestIn: (area: Area) => number | undefined;
+}
+
 export function createOutbox(
   { realtime, storage }: Pick<Session, 'realtime' | 'storage'>,
   photos: PhotoCarrier,
-  onSent: (message: Message) => void,
+  { onSent, newestIn }: Surroundings,
 ) {
   const store = persisted(storage, { name: 'outbox', version: 1 }, { unsent: [] as Unsent[] });
   /** By client id, for the uploads under way. */
@@ -52,6 +59,10 @@ export function createOutbox(
     store.setState({ unsent });
   }
 
+  function fail({ clientId, area }: Unsent, failure: ErrorCode): void {
+    amend(clientId, { failure, failedAfter: newestIn(area) });
+  }
+
   function remove(clientId: string): void {
     const photo = find(clientId)?.photo;
     uploads.get(clientId)?.abort();
@@ -64,7 +75,7 @@ export function createOutbox(
       onSent(await (item.photo ? postWithPhoto(item, item.photo) : post(item)));
       remove(item.clientId);
     } catch (failure) {
-      amend(item.clientId, { failure: failure instanceof Refusal ? failure.code : 'internal' });
+      fail(item, failure instanceof Refusal ? failure.code : 'internal');
     }
   }
 
@@ -118,12 +129,12 @@ export function createOutbox(
   function retry(clientId: string): void {
     const item = find(clientId);
     if (!item?.failure) return;
-    amend(clientId, { failure: null, triedAt: Date.now() });
+    amend(clientId, { failure: null, failedAfter: undefined, triedAt: Date.now() });
     void deliver(item);
   }
 
   // Whatever was on its way when the app last ran has lost its answer.
-  for (const { clientId, failure } of all()) amend(clientId, { failure: failure ?? 'unavailable' });
+  for (const item of all()) if (!item.failure) fail(item, 'unavailable');
 
   return {
     store,

@@ -91,6 +91,10 @@ function keepOldest(log: RoomLog, count: number): RoomLog {
   return { ...log, messages, ceiling: messages.at(-1)?.seq };
 }
 
+export function newestSeq(log: RoomLog | null): number {
+  return log?.messages.at(-1)?.seq ?? 0;
+}
+
 /** The index of the first message at or above `seq`. */
 export function placeOf(messages: readonly Message[], seq: number): number {
   let [low, high] = [0, messages.length];
