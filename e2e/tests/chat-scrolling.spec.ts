@@ -130,3 +130,19 @@ test('under another screen the list goes on following, or holds the reader’s p
   expect(await restingPlace(app, 'Message 39')).toBeCloseTo(before, -0.5);
   await expect(app.getByText('Show more')).toHaveCount(0);
 });
+
+test('a room comes into view whole, not last row first', async ({ phone, member, server }) => {
+  await fillRoom(server, 30, { geohash: 'u33d' });
+  const app = await phone({ as: await member() });
+  await expect(app.getByText('City is busier')).toBeVisible();
+
+  const rowsAtFirstSight = app.evaluate(async () => {
+    for (;;) {
+      await new Promise(requestAnimationFrame);
+      const rows = [...document.querySelectorAll('[role=article]')];
+      if (rows.some((one) => one.checkVisibility({ opacityProperty: true }))) return rows.length;
+    }
+  });
+  await press(app, 'City is busier');
+  expect(await rowsAtFirstSight).toBeGreaterThan(4);
+});

@@ -1,12 +1,13 @@
 // A card over the dimmed screen, for a question that needs an answer before going on.
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '../../core/theme';
 import { Layer } from './Layer';
 import { SheetHeading } from './SheetHeading';
+import { useFadeIn } from './useFadeIn';
 
 interface Props {
   open: boolean;
@@ -58,15 +59,6 @@ function DialogCard({ onClose, title, body, children }: Omit<Props, 'open'>) {
       </KeyboardAvoidingView>
     </Animated.View>
   );
-}
-
-// In a browser an `entering` animation starts hidden, and a field inside could not take the focus.
-function useFadeIn() {
-  const opacity = useSharedValue(0);
-  useEffect(() => {
-    opacity.set(withTiming(1, { duration: 120 }));
-  }, [opacity]);
-  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
 }
 
 const useStyles = makeStyles(({ colors }) => ({

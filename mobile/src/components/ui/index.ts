@@ -27,3 +27,4 @@ export { showFailure, showToast } from './toast';
 export { Toggle } from './Toggle';
 export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
+export { useFadeIn } from './useFadeIn';

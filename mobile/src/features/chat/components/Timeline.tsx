@@ -3,7 +3,9 @@ import type { Area } from '@hereabouts/common';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useFadeIn } from '../../../components/ui';
 import { useConnection } from '../../../core/network';
 import { useMe } from '../../../core/session';
 import { useMarkRead } from '../../favorites';
@@ -58,6 +60,10 @@ export function Timeline({ area, log, unsent, looking }: Props) {
     if (looking && seenSeq > 0) markRead(seenSeq);
   }, [looking, markRead, seenSeq]);
 
+  // The list's first frame has only its last row.
+  const [drawn, setDrawn] = useState(false);
+  const fadeIn = useFadeIn(drawn);
+
   const renderRow = useCallback(
     ({ item }: { item: Row }) => {
       if (item.kind === 'day') return <DayHeading day={item.day} now={now} />;
@@ -76,7 +82,7 @@ export function Timeline({ area, log, unsent, looking }: Props) {
   );
 
   return (
-    <View style={styles.fill}>
+    <Animated.View style={[styles.fill, fadeIn]}>
       <Arrivals after={seenSeq}>
         <FlashList
           ref={attach}
@@ -90,6 +96,7 @@ export function Timeline({ area, log, unsent, looking }: Props) {
           maintainVisibleContentPosition={FROM_THE_BOTTOM}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
+          onLoad={() => setDrawn(true)}
           onStartReached={() => canLoadOlder && older.mutate()}
           onStartReachedThreshold={1}
           onViewableItemsChanged={onViewableItemsChanged}
@@ -105,7 +112,7 @@ export function Timeline({ area, log, unsent, looking }: Props) {
         />
       )}
       <ActionsSheet area={area} pressed={pressed} onClose={() => setPressed(null)} />
-    </View>
+    </Animated.View>
   );
 }
 
