@@ -15,6 +15,7 @@ test('at Greenwich, the neighbour 14 m away is one tap off, and a typed code lea
   await app.getByRole('button', { name: 'East, u10hb5, 2 messages', exact: true }).click();
   await expect(app.getByText('Message 2 in u10hb5')).toBeVisible();
 
+  await app.getByRole('radio', { name: 'Neighborhood', checked: true }).click();
   await title(app, 'Neighborhood u10hb5').click();
   await expect(app.getByRole('button', { name: 'West, Your area, gcpuzg, Quiet' })).toBeVisible();
   await app.getByRole('button', { name: 'Go to an area code' }).click();
@@ -59,7 +60,9 @@ test('a shared link carries only the area, and opens it in a running app and fro
   await expect(title(app, 'District dr5re')).toBeVisible();
 
   await app.goto(`${server.appUrl}/?cold#/area/xn7`);
-  await expect(title(app, 'Region xn7')).toBeVisible();
+  await title(app, 'Region xn7').click();
+  await app.getByRole('button', { name: 'Back to your area' }).click();
+  await expect(title(app, 'Region u33')).toBeVisible();
 
   await app.getByRole('radio', { name: 'Neighborhood' }).click();
   await app.reload();

@@ -126,3 +126,9 @@ test('someone looking at Tokyo stays there when they change range or open a cell
   expect(after('xn76uq', false)).toBe(tokyo);
   expect(after('dr5reg', false)).toEqual(cameraOn('dr5reg', PHONE));
 });
+
+test('a visitor to Tokyo goes on looking at it when a range takes their chat home', () => {
+  const change = { before: { open: 'xn76ur', range: 6 }, after: { open: 'u33d', range: 4 } };
+  const camera = cameraAfter({ ...change, watched: true }, cameraOn('xn76ur', PHONE), PHONE);
+  expect(camera).toEqual(cameraOn('xn76', PHONE));
+});

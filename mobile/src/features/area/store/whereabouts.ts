@@ -42,6 +42,7 @@ export function afterLocating(before: Whereabouts, outcome: LocationOutcome): Wh
 }
 
 export function withRange(before: Whereabouts, range: Precision): Whereabouts {
+  if (range === before.range) return before;
   return { ...before, range, anchor: before.ownCell ?? before.anchor, moved: false };
 }
 

@@ -1,14 +1,15 @@
 // Opens from a chat's title: the area's true size, the areas next door, and ways to others.
-import type { Area } from '@hereabouts/common';
+import { areaOf, type Area } from '@hereabouts/common';
 import { useNavigation } from '@react-navigation/native';
 import Hash from 'lucide-react-native/icons/hash';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup, ListRow, Sheet, Text } from '../../../components/ui';
-import { AreaTitle, useAreaWords, useGoToArea } from '../../area';
+import { AreaTitle, useAreaWords, useGoToArea, useOwnCell } from '../../area';
 import { useShareArea } from '../hooks/useShareArea';
 import { GoToCodeDialog } from './GoToCodeDialog';
 import { Neighbors } from './Neighbors';
@@ -24,6 +25,7 @@ export function AreaSheet({ area, open, onClose }: Props) {
   const { areaName, cellSize } = useAreaWords();
   const navigation = useNavigation();
   const goToArea = useGoToArea();
+  const ownCell = useOwnCell();
   const share = useShareArea();
   const [askingCode, setAskingCode] = useState(false);
 
@@ -43,6 +45,14 @@ export function AreaSheet({ area, open, onClose }: Props) {
         </View>
         <Neighbors area={area} onChoose={(chosen) => closeAnd(() => goToArea(chosen))} />
         <ListGroup>
+          {ownCell && !ownCell.startsWith(area.geohash) && (
+            <ListRow
+              chevron
+              icon={LocateFixed}
+              label={t('map.backToOwn')}
+              onPress={() => closeAnd(() => goToArea(areaOf(ownCell, area.precision)))}
+            />
+          )}
           <ListRow
             chevron
             icon={Share2}

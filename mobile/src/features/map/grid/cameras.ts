@@ -67,11 +67,16 @@ export function cameraAfter(
   if (after.range === before.range) {
     return after.open && !isDrawn(after.open) ? cameraOn(after.open, size) : camera;
   }
-  if (after.open && (!watched || isDrawn(before.open))) return cameraOn(after.open, size);
+  const staysInView = isDrawn(before.open) && overlap(before.open, after.open);
+  if (after.open && (!watched || staysInView)) return cameraOn(after.open, size);
 
   const middle = encodeGeohash(camera.lat, wrapLongitude(camera.lon), after.range);
   const zoomedOut = block.length < Math.min(before.range, after.range);
   return zoomedOut ? { ...cellCenter(middle), zoom: camera.zoom } : cameraOn(middle, size);
+}
+
+function overlap(one: Geohash | null, other: Geohash | null): boolean {
+  return one !== null && other !== null && (one.startsWith(other) || other.startsWith(one));
 }
 
 function closeEnoughFor(length: number, camera: Camera, size: Size): Camera {
