@@ -88,6 +88,19 @@ test('acceptance 10: offline shows a banner, the saved messages and a disabled S
   await expect(app.getByText(OFFLINE)).toBeHidden();
 });
 
+test('a typist gets the composer back after a short outage', async ({ phone, member }) => {
+  const app = await phone({ as: await member() });
+  await composer(app).fill('Half');
+  await expect(sendButton(app)).toBeEnabled();
+
+  await app.goOffline();
+  await expect(composer(app)).not.toBeFocused();
+  await app.goOnline();
+  await expect(composer(app)).toBeFocused();
+  await app.keyboard.type(' a thought');
+  await expect(composer(app)).toHaveValue('Half a thought');
+});
+
 test('a reply quotes its original until that is deleted', async ({ phone, member }) => {
   const ana = await phone({ as: await member({ username: 'ana' }) });
   const bo = await phone({

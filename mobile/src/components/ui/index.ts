@@ -14,6 +14,7 @@ export { IconTile } from './IconTile';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
+export { MessageField } from './MessageField';
 export { Overlays } from './Overlays';
 export { Problem } from './Problem';
 export { Screen } from './Screen';

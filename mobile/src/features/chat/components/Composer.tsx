@@ -1,16 +1,16 @@
 // Where a message is written. It alone draws again as the member types.
 import { LIMITS, textLength, type Area } from '@hereabouts/common';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { IconButton, Problem, Text } from '../../../components/ui';
+import { View } from 'react-native';
+import { IconButton, MessageField, Problem, Text } from '../../../components/ui';
 import { useConnection } from '../../../core/network';
-import { makeStyles, radius, space, TOUCH_TARGET, typeScale, useTheme } from '../../../core/theme';
+import { makeStyles, space } from '../../../core/theme';
 import { useErrorText } from '../../../i18n';
 import { AttachPhotoButton } from '../../photos';
 import { useMessage } from '../hooks/useChat';
 import { useComposer } from '../hooks/useComposer';
+import { useComposerFocus } from '../hooks/useComposerFocus';
 import { useEnterToSend } from '../hooks/useEnterToSend';
 import { ReplyBar } from './ReplyBar';
 
@@ -19,7 +19,6 @@ const COUNT_FROM = LIMITS.messageLength - 100;
 export function Composer({ area }: { area: Area }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { colors, scheme } = useTheme();
   const styles = useStyles();
   const connection = useConnection();
   const { text, replyTo, refusal, type, cancelReply, send, attaching } = useComposer(area);
@@ -31,13 +30,7 @@ export function Composer({ area }: { area: Area }) {
   const problem = tooLong ? 'message_too_long' : refusal;
   const canSend = connection === 'online' && length > 0 && !tooLong;
   const enterToSend = useEnterToSend(() => connection === 'online' && send());
-
-  // Choosing Reply brings up the keyboard; a reply restored with the draft does not.
-  const input = useRef<TextInput>(null);
-  const restoredReply = useRef(replyTo);
-  useEffect(() => {
-    if (replyTo && replyTo !== restoredReply.current) input.current?.focus();
-  }, [replyTo]);
+  const input = useComposerFocus(replyTo, offline);
 
   return (
     <View style={styles.composer}>
@@ -53,25 +46,14 @@ export function Composer({ area }: { area: Area }) {
         </View>
       )}
       <View style={styles.line}>
-        <AttachPhotoButton
-          area={area}
-          disabled={offline}
-
-          {...attaching}
-        />
-        <TextInput
+        <AttachPhotoButton area={area} disabled={offline} {...attaching} />
+        <MessageField
           ref={input}
-          multiline
           value={text}
           onChangeText={type}
-          editable={!offline}
-          aria-disabled={offline}
-          aria-label={t('chat.composer.label')}
+          disabled={offline}
+          label={t('chat.composer.label')}
           placeholder={t('chat.composer.placeholder', { code: area.geohash })}
-          placeholderTextColor={colors.secondary}
-          cursorColor={colors.accent}
-          keyboardAppearance={scheme}
-          style={[styles.input, offline && styles.disabled]}
           {...enterToSend}
         />
         <IconButton
@@ -104,22 +86,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   problem: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
-  input: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight: 132,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.md,
-    borderRadius: radius.pill,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    backgroundColor: colors.subtle,
-    color: colors.text,
-    fontSize: typeScale.body.fontSize,
-    // A browser's field grows with its text only when told to. A phone's always does.
-    fieldSizing: 'content',
-  },
-  disabled: { opacity: 0.45 },
   ready: { backgroundColor: colors.action },
 }));

@@ -1,10 +1,10 @@
 // The foot of the preview: the caption, and Send.
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Problem } from '../../../components/ui';
-import { makeStyles, radius, space, TOUCH_TARGET, typeScale, useTheme } from '../../../core/theme';
+import { IconButton, MessageField, Problem } from '../../../components/ui';
+import { makeStyles, space } from '../../../core/theme';
 
 interface Props {
   caption: string;
@@ -17,25 +17,19 @@ interface Props {
 export function CaptionBar({ caption, error, canSend, onChange, onSend }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + space.sm }]}>
       {error && <Problem text={error} />}
       <View style={styles.line}>
-        <TextInput
-          multiline
+        <MessageField
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
-          aria-label={t('photos.preview.caption')}
+          label={t('photos.preview.caption')}
           placeholder={t('photos.preview.caption')}
-          placeholderTextColor={colors.secondary}
-          cursorColor={colors.accent}
-          keyboardAppearance={scheme}
           value={caption}
           onChangeText={onChange}
-          style={styles.input}
         />
         <IconButton
           icon={Send}
@@ -63,19 +57,4 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   send: { backgroundColor: colors.action },
-  input: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight: 110,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.md,
-    borderRadius: radius.pill,
-    backgroundColor: colors.subtle,
-    color: colors.text,
-    fontSize: typeScale.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    fieldSizing: 'content',
-  },
 }));
