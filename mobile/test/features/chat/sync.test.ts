@@ -51,6 +51,36 @@ function start(disk = new Map()) {
 }
 
 describe('a room', () => {
+  test('shows a new name on earlier messages as soon as its owner posts', async () => {
+    const { server, open, log } = start();
+    server.post({ author: JONAS });
+    await open();
+
+    server.post({ author: { ...JONAS, username: 'jonas_moved' } });
+    await pass();
+    expect(log().messages.map(({ author }) => author.username)).toEqual([
+      'jonas_moved',
+      'jonas_moved',
+    ]);
+  });
+
+  test('stays readable after an unblock, until it can be read again in full', async () => {
+    const { chat, socket, server, open, log } = start();
+    const authors = () => log().messages.map(({ authorId }) => authorId);
+    chat.setBlocked(new Set([JONAS.id]));
+    for (const author of [JONAS, MARTA]) server.post({ author });
+    await open();
+
+    socket.setReachable(false);
+    chat.setBlocked(new Set());
+    await pass();
+    expect(authors()).toEqual([MARTA.id]);
+
+    socket.setReachable(true);
+    await pass();
+    expect(authors()).toEqual([JONAS.id, MARTA.id]);
+  });
+
   test('keeps a deletion that overtakes the older page it belongs to', async () => {
     const { chat, rest, server, open, log, postMany } = start();
     const [oldest] = postMany(60);

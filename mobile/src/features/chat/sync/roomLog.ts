@@ -22,6 +22,8 @@ export interface RoomLog {
   floor: number | null;
   /** Set when the window stops at this `seq`, short of the newest message. */
   ceiling?: number;
+  /** Set when it lacks the messages of someone since unblocked. It serves until it is replaced. */
+  incomplete?: true;
 }
 
 export type Step = (log: RoomLog) => RoomLog;

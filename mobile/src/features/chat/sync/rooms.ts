@@ -48,10 +48,13 @@ export function createRooms(
     if (after && after !== before) replace(geohash, after);
   }
 
-  function forgetAll(epoch?: string): void {
-    unsaved.clear();
-    saved.clear(epoch);
-    queries.setQueriesData({ queryKey: ALL_ROOMS }, null);
+  function updateAll(step: Step): void {
+    saveSoon.flush();
+    const inMemory = queries.getQueryCache().findAll({ queryKey: ALL_ROOMS });
+    const known = [...saved.list(), ...inMemory.map(({ queryKey }) => queryKey.at(-1) as Geohash)];
+    // The latest last, so that it is still the last to be dropped.
+    for (const geohash of [...new Set(known)].reverse()) update(geohash, step);
+    saveSoon.flush();
   }
 
   return {
@@ -63,20 +66,19 @@ export function createRooms(
 
     /** Revisions mean nothing across a restore of the database, which starts a new epoch. */
     enterEpoch(epoch: string): void {
-      if (epoch !== saved.epoch()) forgetAll(epoch);
+      if (epoch === saved.epoch()) return;
+      unsaved.clear();
+      saved.clear(epoch);
+      queries.setQueriesData({ queryKey: ALL_ROOMS }, null);
     },
 
-    /** Returns false if the rooms had to be forgotten: they lack the messages of someone unblocked. */
+    /** Returns false if the rooms must be read again: they lack the messages of someone unblocked. */
     applyBlocks(ids: ReadonlySet<string>): boolean {
       const kept = [...blocked].every((id) => ids.has(id));
       const added = ids.size > blocked.size;
       blocked = ids;
-      if (!kept) forgetAll();
-      else if (added) {
-        saveSoon.flush();
-        for (const geohash of saved.list()) update(geohash, (log) => withoutBlocked(log, ids));
-        saveSoon.flush();
-      }
+      if (!kept) updateAll((log) => ({ ...log, incomplete: true }));
+      else if (added) updateAll((log) => withoutBlocked(log, ids));
       return kept;
     },
   };

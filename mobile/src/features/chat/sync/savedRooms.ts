@@ -53,6 +53,6 @@ export function openSavedRooms(storage: Session['storage']) {
       keepOnly(thatFit([...new Set([geohash, ...index.rooms])]));
     },
 
-    clear: (epoch?: string) => keepOnly([], epoch),
+    clear: (epoch: string) => keepOnly([], epoch),
   };
 }

@@ -71,7 +71,10 @@ export function startVisit(
   const subscriptions = [
     realtime.on('message:new', (...messages) => {
       const revision = Math.max(...messages.map((message) => message.revision));
-      hear(messages[0]?.geohash, (log) => advanced(log, messages, revision), messages.length);
+      // A post also brings its author's name and photo up to date on their earlier ones.
+      const authors = messages.flatMap(({ author }) => author ?? []);
+      const step: Step = (log) => withCurrentAuthors(advanced(log, messages, revision), authors);
+      hear(messages[0]?.geohash, step, messages.length);
     }),
     // An update may overtake earlier posts, so it does not move the cursor.
     realtime.on('message:update', (...messages) => {
@@ -86,7 +89,7 @@ export function startVisit(
   /** False when the saved window cannot be brought up to date, and must be replaced. */
   async function catchUp(): Promise<boolean> {
     const known = rooms.read(geohash);
-    if (!known || (known.ceiling && reader.at === null)) return false;
+    if (!known || known.incomplete || (known.ceiling && reader.at === null)) return false;
     const changes = await fetchChanges(api, geohash, signal, known.cursor);
     if ('reset' in changes) return false;
     rooms.enterEpoch(changes.epoch);
