@@ -25,10 +25,10 @@ test('an area is starred, named, read, silenced, swiped away and brought back', 
   });
 
   await test.step('unread shows on the card and the tab until the chat has shown it', async () => {
-    await app.openTab('Settings');
-    await bo.post('One');
-    const { seq } = await bo.post('Two');
     await app.openTab('Favourites');
+    await bo.post('One');
+    await expect(app.getByRole('tab', { name: 'Favourites, 1 unread' })).toBeVisible();
+    const { seq } = await bo.post('Two');
     await expect(app.getByRole('tab', { name: 'Favourites, 2 unread' })).toBeVisible();
     await card(app, `Canal side, Neighborhood ${HOME}, 2 unread`).click();
     await expect(row(app, 'Two')).toBeVisible();

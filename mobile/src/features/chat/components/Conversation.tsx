@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner, EmptyState, FailedState } from '../../../components/ui';
 import { useConnection } from '../../../core/network';
+import { useLiveUnread } from '../../favorites';
 import { BusierRangeHint } from '../../map';
 import { useChat, useRoomLog, useUnsent, useVisitStatus } from '../hooks/useChat';
 import { useLooking } from '../hooks/useLooking';
@@ -22,6 +23,7 @@ export function Conversation({ area }: { area: Area }) {
   const unsent = useUnsent(area.geohash);
   const failure = useVisitStatus(area, 'failure');
   const failed = failure !== null && connection === 'online';
+  useLiveUnread(area, looking);
 
   if (log?.messages.length || log?.floor || unsent.length > 0) {
     return (
