@@ -113,7 +113,10 @@ test('a reply quotes its original until that is deleted', async ({ phone, member
 
   await chooseAction(bo, 'Ladder?', 'Copy text');
   expect(await bo.evaluate(() => navigator.clipboard.readText())).toBe('Ladder?');
-  await chooseAction(bo, 'Ladder?', 'Reply');
+  await bo.getByRole('button', { name: /^Like/ }).press('ContextMenu');
+  await bo.getByRole('dialog').getByRole('button', { name: 'Reply' }).waitFor();
+  await bo.keyboard.press('Tab');
+  await bo.keyboard.press('Enter');
   await expect(composer(bo)).toBeFocused();
   await bo.keyboard.type('Yes');
   await bo.keyboard.press('Shift+Enter');

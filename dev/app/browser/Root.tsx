@@ -8,12 +8,15 @@ import { Launch } from '../Launch';
 import { TuckedPanel } from '../panel/TuckedPanel';
 import { adapters } from './adapters';
 import { Desk } from './Desk';
+import { trapTab } from './tabTrap';
 import './covered-screens.css';
 
 const DESK_WIDTH = 900;
 const appAlone = window.parent !== window || sessionStorage.getItem('dev/panel') === 'hidden';
 
 maybeCompleteAuthSession();
+// Captured, because a text input keeps its keys from bubbling.
+document.addEventListener('keydown', trapTab, true);
 
 // For the console and the screenshots: shows whatever is on screen in another language.
 Object.assign(window, { showInLanguage: (language: string) => i18n.changeLanguage(language) });

@@ -40,6 +40,8 @@ function formatsFor(language: Language) {
       if (days === 1) return t('time.yesterday');
       return write(moment, days < 7 ? 'EEEE' : 'PP');
     },
+    /** "Mar 9, 2027" */
+    date: (moment: Moment) => write(moment, 'PP'),
     /** "March 2027" */
     joinDate: (moment: Moment) => write(moment, 'LLLL y'),
     number: (value: number, maximumFractionDigits = 0) =>

@@ -26,7 +26,7 @@ export function AreaNotices({ area }: { area: Area }) {
       >
         <Fact icon={notice.icon} title={notice.title} body={notice.body} />
         <View style={styles.actions}>
-          <Button size="small" variant="secondary" {...notice.action} />
+          <Button size="small" {...notice.action} />
           {notice.alternatives.map((alternative) => (
             <Button
               key={alternative.label}

@@ -16,7 +16,7 @@ import { Bubble } from './Bubble';
 import { MessageText } from './MessageText';
 import { QuoteCard } from './QuoteCard';
 import { RowFrame } from './RowFrame';
-import { AVATAR_COLUMN, Signed } from './Signed';
+import { Signed } from './Signed';
 import { Votes } from './Votes';
 import { Withheld } from './Withheld';
 
@@ -51,7 +51,7 @@ export const MessageRow = memo(function MessageRow({ message, now, online, lit, 
   }
 
   return (
-    <RowFrame {...spoken} lit={lit}>
+    <RowFrame {...spoken} lit={lit} onMenu={showActions}>
       <Arrival seq={own ? undefined : seq}>
         <Signed
           author={author}
@@ -102,5 +102,6 @@ export const MessageRow = memo(function MessageRow({ message, now, online, lit, 
 });
 
 const styles = StyleSheet.create({
-  unsigned: { alignItems: 'flex-start', paddingLeft: AVATAR_COLUMN },
+  // It has lost its author, so it belongs to neither side.
+  unsigned: { alignItems: 'center' },
 });

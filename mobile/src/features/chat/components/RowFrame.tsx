@@ -13,14 +13,24 @@ export interface Spoken {
 
 interface Props extends Spoken {
   lit?: boolean;
+  onMenu?: () => void;
   children: ReactNode;
 }
 
-export function RowFrame({ sentence, actions, lit, children }: Props) {
+export function RowFrame({ sentence, actions, lit, onMenu, children }: Props) {
   const styles = useStyles();
   const offered = actions
     .filter((action) => !!action)
     .map((action, index) => ({ ...action, name: index === 0 ? 'activate' : `action${index}` }));
+
+  // React Native's types know no right click or menu key, though a browser's view reports them.
+  const contextMenu = {
+    onContextMenu(event: { preventDefault: () => void }) {
+      if (!onMenu) return;
+      event.preventDefault();
+      onMenu();
+    },
+  };
 
   return (
     <View
@@ -32,6 +42,7 @@ export function RowFrame({ sentence, actions, lit, children }: Props) {
         offered.find(({ name }) => name === nativeEvent.actionName)?.run()
       }
       onAccessibilityTap={offered[0]?.run}
+      {...contextMenu}
     >
       <View importantForAccessibility="no-hide-descendants" style={[styles.row, lit && styles.lit]}>
         {children}

@@ -51,10 +51,12 @@ export function Signed({ author, own, time, mark: Mark, onPressAuthor, children 
           >
             {author?.username ?? t('common.deletedUser')}
           </Text>
-          <Text variant="caption" tone="muted">
-            {time}
-          </Text>
-          {Mark && <Mark size={12} color={colors.muted} />}
+          <View style={styles.stamp}>
+            <Text variant="caption" tone="muted">
+              {time}
+            </Text>
+            {Mark && <Mark size={12} color={colors.muted} />}
+          </View>
         </View>
         {children}
       </View>
@@ -76,4 +78,5 @@ const styles = StyleSheet.create({
     marginBottom: space.xxs,
   },
   name: { flexShrink: 1 },
+  stamp: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

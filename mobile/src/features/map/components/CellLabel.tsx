@@ -9,7 +9,7 @@ import { Text } from '../../../components/ui';
 import { makeStyles, radius, space, useTheme } from '../../../core/theme';
 import type { DrawnCell } from '../../../services/mapSurface';
 
-const MARK_SIZE = 12;
+const MARK_SIZE = 11;
 const LONGEST_COUNT = 999;
 
 // The text keeps its size, as a cell cannot grow with it. The area sheet has the same facts at any size.
@@ -19,7 +19,6 @@ export function CellLabel({ geohash, count, own, open, favorite, roomy }: DrawnC
   const styles = useStyles();
   const marked = own || open;
   const busy = count !== null && count > 0;
-  const crowded = !roomy && (marked || favorite);
   const Mark = own ? LocateFixed : Eye;
 
   return (
@@ -28,9 +27,9 @@ export function CellLabel({ geohash, count, own, open, favorite, roomy }: DrawnC
         {geohash}
       </Text>
       <View style={styles.facts}>
-        {marked && !roomy && <Mark size={MARK_SIZE} color={colors.text} />}
+        {marked && !roomy && !favorite && <Mark size={MARK_SIZE} color={colors.text} />}
         {favorite && <Star size={MARK_SIZE} color={colors.accent} fill={colors.decoration} />}
-        {busy && !crowded && <MessageCircle size={10} strokeWidth={2.5} color={colors.text} />}
+        {busy && <MessageCircle size={10} strokeWidth={2.5} color={colors.text} />}
         {busy && (
           <Text allowFontScaling={false} style={[styles.text, styles.strong]}>
             {count > LONGEST_COUNT ? `${LONGEST_COUNT}+` : count}

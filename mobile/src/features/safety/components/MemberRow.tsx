@@ -4,18 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ListRow } from '../../../components/ui';
 import { TOUCH_TARGET } from '../../../core/theme';
+import { useFormat } from '../../../i18n';
 import { MemberAvatar } from '../../photos';
 
 interface Props {
   user: Author | null;
-  detail: string;
+  since: string;
   action: string;
   busy: boolean;
   onPress: () => void;
 }
 
-export function MemberRow({ user, detail, action, busy, onPress }: Props) {
+export function MemberRow({ user, since, action, busy, onPress }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const name = user?.username ?? t('common.deletedUser');
 
   return (
@@ -23,7 +25,7 @@ export function MemberRow({ user, detail, action, busy, onPress }: Props) {
       left={<MemberAvatar user={user} size={40} />}
       label={name}
       labelLines={1}
-      detail={detail}
+      detail={t('safety.since', { date: format.date(since) })}
       right={
         <Button
           label={action}

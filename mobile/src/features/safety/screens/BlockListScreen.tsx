@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../../../components/DetailScreen';
 import { LoadedList } from '../../../components/LoadedList';
 import { EmptyState, ListGroup } from '../../../components/ui';
-import { useFormat } from '../../../i18n';
 import { MemberRow } from '../components/MemberRow';
 import { useBlocks, useUnblock } from '../hooks/useBlocks';
 
@@ -39,13 +38,12 @@ export function BlockListScreen() {
 
 function BlockRow({ user, createdAt }: BlockList['blocks'][number]) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { unblock, busy } = useUnblock(user);
 
   return (
     <MemberRow
       user={user}
-      detail={format.relativeTime(createdAt)}
+      since={createdAt}
       action={t('safety.unblock.action')}
       busy={busy}
       onPress={unblock}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../../../components/DetailScreen';
 import { LoadedList } from '../../../components/LoadedList';
 import { EmptyState, ListGroup } from '../../../components/ui';
-import { useFormat } from '../../../i18n';
 import { MemberRow } from '../components/MemberRow';
 import { useLiftSuspension, useSuspensions } from '../hooks/useModeration';
 
@@ -39,13 +38,12 @@ export function SuspensionsScreen() {
 
 function SuspensionRow({ id, user, createdAt }: SuspensionList['suspensions'][number]) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { lift, busy } = useLiftSuspension(id);
 
   return (
     <MemberRow
       user={user}
-      detail={format.relativeTime(createdAt)}
+      since={createdAt}
       action={t('safety.suspensions.lift')}
       busy={busy}
       onPress={lift}
