@@ -1,4 +1,12 @@
 export type { Colors } from './colors';
 export { makeStyles } from './makeStyles';
-export { ICON_SIZE, MONO_FONT, radius, space, TOUCH_TARGET, typeScale } from './metrics';
+export {
+  CAPPED_SCALE,
+  ICON_SIZE,
+  MONO_FONT,
+  radius,
+  space,
+  TOUCH_TARGET,
+  typeScale,
+} from './metrics';
 export { ThemeProvider, useTheme } from './ThemeProvider';

@@ -32,4 +32,7 @@ export const typeScale = {
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
+/** How far large text may grow where nothing can scroll to make room for it. */
+export const CAPPED_SCALE = 1.4;
+
 export const MONO_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });

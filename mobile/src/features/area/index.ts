@@ -1,5 +1,6 @@
 export { AreaNotices } from './components/AreaNotices';
 export { AreaTitle } from './components/AreaTitle';
+export { InlineAreaName } from './components/InlineAreaName';
 export { NoAreaYet } from './components/NoAreaYet';
 export { RangeChips } from './components/RangeChips';
 export { useAreaWords } from './hooks/useAreaWords';

@@ -1,16 +1,12 @@
-// An area's name: its range, then its code.
+// An area's name as a heading.
 import type { Area } from '@hereabouts/common';
 import { Text } from '../../../components/ui';
-import { useAreaWords } from '../hooks/useAreaWords';
+import { InlineAreaName } from './InlineAreaName';
 
 export function AreaTitle({ area, largestScale }: { area: Area; largestScale?: number }) {
-  const { rangeName } = useAreaWords();
   return (
     <Text role="heading" variant="barTitle" maxFontSizeMultiplier={largestScale}>
-      {rangeName(area.precision)}{' '}
-      <Text variant="bodyStrong" tone="accent" mono>
-        {area.geohash}
-      </Text>
+      <InlineAreaName area={area} />
     </Text>
   );
 }

@@ -1,22 +1,21 @@
 // Links to the terms and the privacy policy, which the server publishes.
-import { PAGE_PATHS } from '@hereabouts/common';
-import { openBrowserAsync } from 'expo-web-browser';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../../components/ui';
+import { showFailure, Text } from '../../../components/ui';
+import { openServerPage, type ServerPage } from '../../../services/serverPages';
 
 export function LegalNote({ serverUrl }: { serverUrl: string }) {
   const { t, i18n } = useTranslation();
-  const linkTo = (path: string) => (
+  const linkTo = (page: ServerPage) => (
     <Text
       role="link"
       variant="caption"
       tone="secondary"
       style={styles.link}
-      onPress={() => void openBrowserAsync(`${serverUrl}${path}?ui_locales=${i18n.language}`)}
+      onPress={() => void openServerPage(serverUrl, page, i18n.language).catch(showFailure)}
     />
   );
-  const links = { terms: linkTo(PAGE_PATHS.terms), privacy: linkTo(PAGE_PATHS.privacy) };
+  const links = { terms: linkTo('terms'), privacy: linkTo('privacy') };
 
   return (
     <Text variant="caption" tone="secondary" center>

@@ -20,7 +20,7 @@ export function WelcomeScreen() {
         <View style={styles.brand}>
           <Logo size={72} />
           <Text role="heading" variant="hero" style={styles.name}>
-            {t('auth.appName')}
+            {t('common.appName')}
           </Text>
           <Text tone="secondary" center>
             {t('auth.tagline')}

@@ -5,16 +5,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
-import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../../../core/theme';
+import {
+  CAPPED_SCALE,
+  makeStyles,
+  radius,
+  space,
+  TOUCH_TARGET,
+  useTheme,
+} from '../../../core/theme';
 import { useFormat } from '../../../i18n';
 import { AreaTitle, RangeChips, useOwnCell } from '../../area';
 import { FavoriteStar } from '../../favorites';
 import { AreaSheet } from '../../map';
 import { WeatherChip } from '../../weather';
 import { useVisitStatus } from '../hooks/useChat';
-
-// The bar does not scroll, and must leave room for the keyboard. Its sheet has the name at any size.
-const LARGEST_SCALE = 1.4;
 
 export function AreaBar({ area }: { area: Area }) {
   const { t } = useTranslation();
@@ -32,7 +36,7 @@ export function AreaBar({ area }: { area: Area }) {
         >
           <View style={styles.line}>
             <View style={styles.shrink}>
-              <AreaTitle area={area} largestScale={LARGEST_SCALE} />
+              <AreaTitle area={area} largestScale={CAPPED_SCALE} />
             </View>
             <ChevronDown size={18} color={colors.muted} />
           </View>
@@ -57,12 +61,7 @@ function Presence({ area }: { area: Area }) {
   return (
     <View style={styles.line}>
       {online !== null && <View style={styles.dot} />}
-      <Text
-        variant="small"
-        tone="muted"
-        maxFontSizeMultiplier={LARGEST_SCALE}
-        style={styles.shrink}
-      >
+      <Text variant="small" tone="muted" maxFontSizeMultiplier={CAPPED_SCALE} style={styles.shrink}>
         {online === null
           ? standing
           : `${t('chat.online', { number: format.number(online) })} · ${standing}`}

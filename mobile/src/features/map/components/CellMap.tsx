@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/ui';
 import { useSession } from '../../../core/session';
-import { space } from '../../../core/theme';
+import { CAPPED_SCALE, space } from '../../../core/theme';
 import type { Size } from '../../../services/mapSurface';
 import { useGoToArea, useRange } from '../../area';
 import { cameraInside, cameraOn, worldCamera, zoomLimits } from '../grid/cameras';
@@ -55,7 +55,7 @@ export function CellMap({ size }: { size: Size }) {
         <View style={[styles.controls, styles.top]}>
           {zoomedOut && (
             <Floating style={styles.hint}>
-              <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.4}>
+              <Text variant="small" tone="secondary" maxFontSizeMultiplier={CAPPED_SCALE}>
                 {t('map.tapToZoom')}
               </Text>
             </Floating>

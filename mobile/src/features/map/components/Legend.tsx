@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton, Text } from '../../../components/ui';
-import { space, useTheme } from '../../../core/theme';
+import { CAPPED_SCALE, space, useTheme } from '../../../core/theme';
 import { BUSIEST } from '../grid/paint';
 import { Floating } from './Floating';
 
@@ -18,11 +18,11 @@ export function Legend({ loading }: { loading: boolean }) {
       aria-busy={loading}
       style={styles.legend}
     >
-      <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" tone="secondary" maxFontSizeMultiplier={CAPPED_SCALE}>
         {t('map.legend.title')}
       </Text>
       <View style={styles.scale}>
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={CAPPED_SCALE}>
           1
         </Text>
         {colors.activity.map((shade) =>
@@ -32,7 +32,7 @@ export function Legend({ loading }: { loading: boolean }) {
             <View key={shade} style={[styles.swatch, { backgroundColor: shade }]} />
           ),
         )}
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={CAPPED_SCALE}>
           {`${BUSIEST}+`}
         </Text>
       </View>

@@ -3,7 +3,14 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
-import { ICON_SIZE, makeStyles, space, TOUCH_TARGET, useTheme } from '../../../core/theme';
+import {
+  CAPPED_SCALE,
+  ICON_SIZE,
+  makeStyles,
+  space,
+  TOUCH_TARGET,
+  useTheme,
+} from '../../../core/theme';
 import { Floating } from './Floating';
 
 export function MyLocationButton({ busy, onPress }: { busy: boolean; onPress: () => void }) {
@@ -19,7 +26,7 @@ export function MyLocationButton({ busy, onPress }: { busy: boolean; onPress: ()
         ) : (
           <LocateFixed size={ICON_SIZE} color={colors.ownCell} />
         )}
-        <Text variant="secondaryStrong" maxFontSizeMultiplier={1.4} style={styles.label}>
+        <Text variant="secondaryStrong" maxFontSizeMultiplier={CAPPED_SCALE} style={styles.label}>
           {t('map.myLocation')}
         </Text>
       </Touchable>

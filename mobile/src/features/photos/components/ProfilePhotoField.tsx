@@ -58,7 +58,7 @@ export function ProfilePhotoField({ user, value, onChange, onUploadingChange }: 
             <Button
               variant="ghost"
               size="small"
-              label={t('photos.discard.confirm')}
+              label={t('common.discard')}
               onPress={upload.cancel}
             />
           </View>

@@ -1,10 +1,11 @@
 // The edits made in the preview, and the two ways out of it: send, or discard.
 import { imageAltSchema, LIMITS, messageTextSchema, type Cover } from '@hereabouts/common';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { confirm, showToast } from '../../../components/ui';
+import { showToast } from '../../../components/ui';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { useSession } from '../../../core/session';
 import { useErrorText } from '../../../i18n';
 import { discardPhoto } from '../store/drafts';
@@ -23,20 +24,10 @@ export function usePhotoDraft({ photo, caption: typedBefore, onSend }: PreviewRe
   const sent = useRef(false);
   const words = wordsSchema.safeParse({ caption, alt });
 
-  const mayLeave = async () =>
-    sent.current ||
-    confirm({
-      title: t('photos.discard.title'),
-      body: t('photos.discard.body'),
-      confirmLabel: t('photos.discard.confirm'),
-      cancelLabel: t('photos.discard.keep'),
-      danger: true,
-    });
-
-  usePreventRemove(covers.length > 0 || alt !== '' || caption !== typedBefore, ({ data }) => {
-    void mayLeave().then((leave) => {
-      if (leave) navigation.dispatch(data.action);
-    });
+  useDiscardGuard(covers.length > 0 || alt !== '' || caption !== typedBefore, {
+    title: t('photos.discard.question'),
+    body: t('photos.discard.effect'),
+    kept: sent,
   });
 
   useEffect(

@@ -5,8 +5,8 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../../../components/DetailScreen';
 import { showToast } from '../../../components/ui';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { ProfileForm } from '../components/ProfileForm';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useProfileForm } from '../hooks/useProfileForm';
 
 export function EditOwnProfileScreen() {
@@ -15,7 +15,10 @@ export function EditOwnProfileScreen() {
   const form = useProfileForm();
   const { isDirty, isSubmitSuccessful: saved } = useFormState({ control: form.control });
 
-  useDiscardGuard((isDirty || form.uploading) && !saved);
+  useDiscardGuard((isDirty || form.uploading) && !saved, {
+    title: t('profile.discard.question'),
+    body: t('profile.discard.effect'),
+  });
   // In an effect, so that the guard has stood down before the screen leaves.
   useEffect(() => {
     if (!saved) return;

@@ -1,21 +1,20 @@
 // The operator's terms, privacy policy and address.
-import { PAGE_PATHS } from '@hereabouts/common';
 import { useQuery } from '@tanstack/react-query';
-import { openBrowserAsync } from 'expo-web-browser';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { ListRow, showToast, Skeleton } from '../../../components/ui';
+import { ListRow, showFailure, showToast, Skeleton } from '../../../components/ui';
 import { useSession } from '../../../core/session';
 import { aboutQuery } from '../../../services/about';
+import { openServerPage, type ServerPage } from '../../../services/serverPages';
 
 export function OperatorRows() {
   const { t, i18n } = useTranslation();
   const { serverUrl } = useSession().adapters;
-  const open = (path: string) =>
-    void openBrowserAsync(`${serverUrl}${path}?ui_locales=${i18n.language}`);
+  const open = (page: ServerPage) =>
+    void openServerPage(serverUrl, page, i18n.language).catch(showFailure);
 
   return (
     <>
@@ -23,13 +22,13 @@ export function OperatorRows() {
         chevron
         icon={FileText}
         label={t('settings.about.terms')}
-        onPress={() => open(PAGE_PATHS.terms)}
+        onPress={() => open('terms')}
       />
       <ListRow
         chevron
         icon={Lock}
         label={t('settings.about.privacy')}
-        onPress={() => open(PAGE_PATHS.privacy)}
+        onPress={() => open('privacy')}
       />
       <MailRow />
     </>

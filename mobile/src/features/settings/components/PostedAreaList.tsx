@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListGroup, ListRow } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import { useDeletePosts } from '../hooks/useOwnPosts';
-import { InlineAreaName } from './InlineAreaName';
+import { InlineAreaName } from '../../area';
 
 export function PostedAreaList({ areas }: PostedAreas) {
   const { t } = useTranslation();

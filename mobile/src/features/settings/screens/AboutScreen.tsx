@@ -14,7 +14,7 @@ export function AboutScreen() {
       <View style={styles.identity}>
         <Logo size={72} />
         <Text variant="title" style={styles.name}>
-          {t('settings.about.appName')}
+          {t('common.appName')}
         </Text>
         <Text variant="secondary" tone="muted">
           {t('settings.about.version', { version: Constants.expoConfig?.version })}

@@ -9,7 +9,7 @@ import { DetailScreen } from '../../../components/DetailScreen';
 import { LoadedList } from '../../../components/LoadedList';
 import { Button, EmptyState, ListGroup, ListRow, showFailure } from '../../../components/ui';
 import { space } from '../../../core/theme';
-import { InlineAreaName } from '../components/InlineAreaName';
+import { InlineAreaName } from '../../area';
 import { OwnPost } from '../components/OwnPost';
 import { useDeletePosts, useOwnPosts } from '../hooks/useOwnPosts';
 

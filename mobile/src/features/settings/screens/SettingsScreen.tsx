@@ -24,7 +24,7 @@ export function SettingsScreen() {
   const blocked = useBlockedIds().size;
   const header = (
     <>
-      <TopBar large title={t('settings.title')} />
+      <TopBar large title={t('tabs.settings')} />
       <OfflineBanner />
     </>
   );

@@ -5,7 +5,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Skeleton, Text } from '../../../components/ui';
-import { makeStyles, radius, space, typeScale, useTheme } from '../../../core/theme';
+import { CAPPED_SCALE, makeStyles, radius, space, typeScale, useTheme } from '../../../core/theme';
 import { useFormat } from '../../../i18n';
 import type { WeatherWords } from '../hooks/useWeather';
 
@@ -17,7 +17,7 @@ export function Readings({ words }: { words: WeatherWords | null }) {
   return (
     <View aria-busy={!words} style={styles.readings}>
       {words ? (
-        <Text variant="display" maxFontSizeMultiplier={1.4}>
+        <Text variant="display" maxFontSizeMultiplier={CAPPED_SCALE}>
           {words.temperature}
         </Text>
       ) : (

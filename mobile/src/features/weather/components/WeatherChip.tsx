@@ -5,7 +5,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
-import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../../../core/theme';
+import {
+  CAPPED_SCALE,
+  makeStyles,
+  radius,
+  space,
+  TOUCH_TARGET,
+  useTheme,
+} from '../../../core/theme';
 import { useWeather } from '../hooks/useWeather';
 import { WeatherSheet } from './WeatherSheet';
 
@@ -37,7 +44,7 @@ export function WeatherChip({ area }: { area: Area }) {
             center
             variant="secondaryStrong"
             tone={words ? 'default' : 'secondary'}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={CAPPED_SCALE}
             style={styles.reading}
           >
             {words?.brief ?? NO_READING}

@@ -1,7 +1,7 @@
 // An area's range and code, to be set inside a line of text.
 import type { Area } from '@hereabouts/common';
 import { Text } from '../../../components/ui';
-import { useAreaWords } from '../../area';
+import { useAreaWords } from '../hooks/useAreaWords';
 
 export function InlineAreaName({ area }: { area: Area }) {
   const { rangeName } = useAreaWords();
