@@ -82,12 +82,7 @@ test('a member renames, exports and deletes their posts', async ({ phone, member
   await expect(app.getByText('Message deleted.')).toBeVisible();
 });
 
-test('a deleted account’s messages lose their author, or go with it', async ({
-  phone,
-  member,
-  complaints,
-}) => {
-  complaints.allow(/status of 401/);
+test('a deleted account’s messages lose their author, or go with it', async ({ phone, member }) => {
   const [ana, bo] = [await member({ username: 'ana_leaves' }), await member()];
   await ana.post('Ladder to lend');
   await bo.post('Bike for sale');

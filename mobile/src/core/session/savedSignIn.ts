@@ -18,7 +18,7 @@ export async function saveSignIn(adapters: Adapters, token: string): Promise<voi
 }
 
 /** Wipes all that a member left on the phone, without waiting for the network. */
-export async function forgetSignIn(adapters: Adapters): Promise<void> {
+export async function forgetSignIn(adapters: Adapters, tokenIsDead = false): Promise<void> {
   const { storage, tokenStore, reportCrash } = adapters;
   await storage.removeItem(MARKER);
   adapters.jsonFiles.eraseCopies();
@@ -30,6 +30,7 @@ export async function forgetSignIn(adapters: Adapters): Promise<void> {
     Image.clearMemoryCache(),
   ]);
 
+  if (tokenIsDead) return tokenStore.clear();
   const token = await tokenStore.read();
   if (token) retire(adapters, token).catch(reportCrash);
 }

@@ -13,6 +13,8 @@ export interface SignInState {
   restore: () => Promise<void>;
   signIn: (language: string) => Promise<void>;
   signOut: () => Promise<void>;
+  /** Signs out where the server has no session left to end. */
+  forgetAccount: () => Promise<void>;
 }
 
 export function createSignInStore(adapters: Adapters) {
@@ -24,11 +26,11 @@ export function createSignInStore(adapters: Adapters) {
       set({ status: 'signedIn', session });
     }
 
-    async function end(status: 'signedOut' | 'failed') {
+    async function end(status: 'signedOut' | 'failed', { tokenIsDead = false } = {}) {
       const { session } = get();
       if (session) closeSession(session);
       set({ status, session: null });
-      await forgetSignIn(adapters).catch(adapters.reportCrash);
+      await forgetSignIn(adapters, tokenIsDead).catch(adapters.reportCrash);
     }
 
     async function signInWith(answer: Promise<string | null>) {
@@ -66,6 +68,7 @@ export function createSignInStore(adapters: Adapters) {
 
       signIn: (language) => signInWith(pages.open(language)),
       signOut: () => end('signedOut'),
+      forgetAccount: () => end('signedOut', { tokenIsDead: true }),
     };
   });
 }

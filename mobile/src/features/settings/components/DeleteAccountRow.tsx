@@ -37,7 +37,7 @@ export function DeleteAccountRow() {
 function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { api, realtime } = useSession();
-  const { signOut } = useSignInState();
+  const { forgetAccount } = useSignInState();
   const [withMessages, setWithMessages] = useState(false);
   const alsoMessages = t('settings.deleteAccount.alsoMessages');
 
@@ -46,7 +46,7 @@ function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
     // Otherwise the server ends the link, which reads as a failed sign-in.
     onMutate: () => realtime.disconnect(),
     onSuccess: async () => {
-      await signOut();
+      await forgetAccount();
       showToast({ text: t('settings.deleteAccount.done') });
     },
     onError: (error) => {
