@@ -1,5 +1,5 @@
 // The whole app on a phone made of stand-ins.
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../App';
 import { BlankGrid } from '../../src/features/map';
@@ -30,6 +30,9 @@ export const locatedIn = (cell: string, accuracy = {}) => ({
   approximate: false,
   ...accuracy,
 });
+
+/** A press, with all that follows from it before any time passes. */
+export const tap = (control) => act(async () => fireEvent.press(control));
 
 /** Signed in and standing in u33d9k. `launch()` again, after `unmount()`, is a restart. */
 export function createPhone({ me = {}, routes = {}, adapters: ownAdapters = {} } = {}) {

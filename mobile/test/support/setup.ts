@@ -1,4 +1,5 @@
 // Stands in for native code, with each library's own mock where it has one.
+import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 import '../../src/i18n';
@@ -35,3 +36,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 setUpTests();
+
+// A warning fails its test, unless that test has mocked the console itself.
+const complaints: unknown[] = [];
+console.error = console.warn = (...words) => void complaints.push(format(...words));
+afterEach(() => expect(complaints.splice(0)).toEqual([]));

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { memoryFavorites } from '../../support/memoryFavorites';
-import { createPhone } from '../../support/phone';
+import { createPhone, tap } from '../../support/phone';
 
 const OUTAGE = "Can't reach the server. Check your connection and try again.";
-const press = async (label: string | RegExp) =>
-  fireEvent.press(await screen.findByLabelText(label));
+const press = async (label: string | RegExp) => tap(await screen.findByLabelText(label));
 
 test('the tab adds up the unread, stops at 99+, and follows a block', async () => {
   const phone = createPhone({

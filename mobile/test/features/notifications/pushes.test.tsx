@@ -1,14 +1,10 @@
 import { Refusal } from '@hereabouts/common';
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { memoryFavorites } from '../../support/memoryFavorites';
 import { memoryPush } from '../../support/memoryPush';
-import { createPhone } from '../../support/phone';
+import { createPhone, tap } from '../../support/phone';
 
 const HAMBURG = { geohash: 'u1x0', precision: 4, label: 'Hamburg' };
-
-// Queries also answer between a test's steps.
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 function phoneWith(push, routes = {}) {
   const phone = createPhone({
@@ -20,7 +16,7 @@ function phoneWith(push, routes = {}) {
   return { ...phone, calls };
 }
 
-const press = async (text: string) => fireEvent.press(await screen.findByText(text));
+const press = async (text: string) => tap(await screen.findByText(text));
 
 describe('a tap', () => {
   test('that launched the app opens its chat once the session is back, and never again', async () => {
@@ -84,7 +80,7 @@ describe('permission', () => {
     expect(push.register).not.toHaveBeenCalled();
 
     await press('Chat');
-    fireEvent.press(await screen.findByLabelText('Add to favourites'));
+    await tap(await screen.findByLabelText('Add to favourites'));
     await waitFor(() =>
       expect(phone.calls('POST /device-tokens')).toMatchObject([
         { body: { token: 'device-token', platform: 'android' } },
