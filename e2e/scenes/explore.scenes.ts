@@ -38,6 +38,10 @@ test('the map', async ({ phone, member, server, shoot, complaints }) => {
   release();
   await tapCell(app, 'u33d9t');
   await expect(app.getByText('Message 56 in u33d9t')).toBeVisible();
+  await app.getByRole('button', { name: 'Neighborhood u33d9t' }).click();
+  await expect(app.getByText('56 messages')).toBeVisible();
+  await shoot(app, 'area-sheet-visiting');
+  await app.keyboard.press('Escape');
   await app.openTab('Map');
   await expect(mapCell(app, HOME)).toHaveAccessibleName(/31 messages/);
   await shoot(app, 'map');

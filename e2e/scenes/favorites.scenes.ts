@@ -1,4 +1,4 @@
-import { expect, HOME, test } from '../support';
+import { expect, HOME, SERVER_FAILURE, test } from '../support';
 import { fillRoom } from '../support/chat';
 import { banner, card, pull, pushPermission, star } from '../support/favorites';
 
@@ -38,6 +38,11 @@ test('favourites', async ({ phone, member, shoot }) => {
   await bo.post('Hello');
   await expect(banner(app)).toBeVisible();
   await shoot(app, 'notifications-on');
+
+  await app.getByRole('switch', { name: 'Favourites' }).click();
+  await app.openTab('Favourites');
+  await expect(app.getByText('Notifications for favourites are off.')).toBeVisible();
+  await shoot(app, 'favorites-silenced');
 });
 
 test('favourites before there are any', async ({ phone, member, server, shoot, complaints }) => {
@@ -51,7 +56,7 @@ test('favourites before there are any', async ({ phone, member, server, shoot, c
       await pushPermission('blocked')(page);
       await page.route('**/favorites', async (route) => {
         await failing;
-        await route.fulfill({ status: 500, json: { error: { code: 'internal' } } });
+        await route.fulfill(SERVER_FAILURE);
       });
     },
   });

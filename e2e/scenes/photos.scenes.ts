@@ -1,7 +1,8 @@
 import { drawPicture, PICTURES } from '@hereabouts/dev/server/seed/pictures';
 import { expect, test, UNREACHABLE } from '../support';
 import { row } from '../support/chat';
-import { button, choosePhoto, drag, expectImage, holdUploads, postPhoto } from '../support/photos';
+import { button } from '../support/controls';
+import { choosePhoto, drag, expectImage, holdUploads, postPhoto } from '../support/photos';
 
 test('sending a photo', async ({ phone, member, shoot }) => {
   const app = await phone({ as: await member({ username: 'river_fox' }) });
@@ -22,8 +23,7 @@ test('sending a photo', async ({ phone, member, shoot }) => {
   await shoot(app, 'photo-describe');
   await button(app, 'Done').click();
 
-  await button(app, 'Close').click();
-  await shoot(app, 'photo-discard');
+  await shoot(app, 'photo-discard', { askedBy: button(app, 'Close') });
   await button(app, 'Keep editing').click();
 
   await app.goOffline();

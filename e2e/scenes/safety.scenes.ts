@@ -1,7 +1,7 @@
 import { testCard, uploadForm } from '@hereabouts/server/test/support/pictures';
-import { expect, test } from '../support';
+import { expect, SERVER_FAILURE, test } from '../support';
 import { chooseAction } from '../support/chat';
-import { press } from '../support/controls';
+import { button, press } from '../support/controls';
 
 test('moderation and blocking', async ({ phone, member, shoot }) => {
   const moderator = await member({ username: 'marta_k', bio: 'Canal walker.', moderator: true });
@@ -44,7 +44,7 @@ test('moderation and blocking', async ({ phone, member, shoot }) => {
   await expect(app.getByText('Joined')).toBeVisible();
   await shoot(app, 'profile');
   await moderator.api.put(`/blocks/${seller.id}`);
-  await press(app, 'Block');
+  await shoot(app, 'profile-block', { askedBy: button(app, 'Block') });
   await press(app.getByRole('dialog'), 'Block');
   await expect(app.getByText('You blocked jonas_b.')).toBeVisible();
   await shoot(app, 'profile-blocked');
@@ -72,7 +72,7 @@ test('a profile that is slow, fails and is gone', async ({ phone, member, shoot,
   const request = await held;
   await shoot(app, 'profile-loading');
 
-  await request.fulfill({ status: 500, json: { error: { code: 'internal' } } });
+  await request.fulfill(SERVER_FAILURE);
   await expect(app.getByText("That didn't load")).toBeVisible();
   await shoot(app, 'profile-failed');
 
@@ -80,4 +80,32 @@ test('a profile that is slow, fails and is gone', async ({ phone, member, shoot,
   await press(app, 'Try again');
   await expect(app.getByText('This account no longer exists.')).toBeVisible();
   await shoot(app, 'profile-gone');
+});
+
+test('lists that are slow and fail', async ({ phone, member, shoot, complaints }) => {
+  complaints.allow(/status of 500/);
+  const lists = [
+    ['Blocked users', '**/blocks', 'blocked'],
+    ['Reported messages', '**/moderation/reports', 'review'],
+    ['Suspended members', '**/moderation/suspensions', 'suspensions'],
+  ];
+  let held = Promise.resolve();
+  const fail = (route) => held.then(() => route.fulfill(SERVER_FAILURE));
+  const app = await phone({
+    as: await member({ moderator: true }),
+    before: (page) => Promise.all(lists.map(([, path]) => page.route(path, fail))),
+  });
+  await app.openTab('Settings');
+
+  for (const [row, , name] of lists) {
+    let release;
+    held = new Promise((resolve) => (release = resolve));
+    await press(app, row);
+    await expect(app.getByRole('progressbar')).toBeVisible();
+    await shoot(app, `${name}-loading`);
+    release();
+    await expect(app.getByRole('heading', { name: "That didn't load" })).toBeVisible();
+    await shoot(app, `${name}-failed`);
+    await press(app, 'Back');
+  }
 });

@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@hereabouts/common';
 import { expect, test } from '../support';
-import { press } from '../support/controls';
+import { button, press } from '../support/controls';
 
 const RIVER_FOX = { username: 'river_fox', bio: 'Cyclist. Owns a ladder.' };
 
@@ -21,9 +21,15 @@ test('settings', async ({ phone, member, shoot }) => {
     await expect(app.getByRole('dialog')).toHaveCount(0);
   }
 
-  await press(app, 'About');
+  await shoot(app, 'settings-sign-out', { askedBy: button(app, 'Sign out') });
+  await press(app, 'Cancel', 'About');
   await expect(app.getByText('operator@example.org')).toBeVisible();
   await shoot(app, 'settings-about');
+
+  await app.goOffline();
+  await press(app, 'Back');
+  await expect(app.getByRole('status')).toHaveText("You're offline.");
+  await shoot(app, 'settings-offline');
 });
 
 test('your posts', async ({ phone, member, server, shoot }) => {
@@ -40,7 +46,12 @@ test('your posts', async ({ phone, member, server, shoot }) => {
   await press(app, 'Your data', 'Your posts');
   await expect(app.getByText('2 posts')).toBeVisible();
   await shoot(app, 'posts');
-  await press(app, 'Neighborhood');
+  await press(app, 'Automatic deletion');
+  await shoot(app, 'posts-lifetime');
+  await app.keyboard.press('Escape');
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+  await shoot(app, 'posts-delete-all', { askedBy: button(app, 'Delete all your posts') });
+  await press(app, 'Cancel', 'Neighborhood');
   await expect(app.getByRole('article')).toHaveCount(2);
   await shoot(app, 'posts-in-area');
 
@@ -83,7 +94,5 @@ test('profile forms', async ({ phone, member, shoot, complaints }) => {
   await shoot(app, 'profile-edit');
 
   await app.getByLabel('Bio').fill('Lent out the ladder.');
-  await press(app, 'Back');
-  await expect(app.getByRole('dialog')).toBeVisible();
-  await shoot(app, 'profile-discard');
+  await shoot(app, 'profile-discard', { askedBy: button(app, 'Back') });
 });

@@ -1,4 +1,4 @@
-import { expect, signIn, test } from '../support';
+import { expect, SERVER_FAILURE, signIn, test } from '../support';
 import { press } from '../support/controls';
 
 test('welcome and location', async ({ phone, server, shoot }) => {
@@ -19,10 +19,9 @@ test('location denied', async ({ phone, member, shoot }) => {
 
 test('a start that goes wrong', async ({ phone, member, shoot, complaints }) => {
   complaints.allow(/status of (401|500)/);
-  const failing = { status: 500, json: { error: { code: 'internal' } } };
   const app = await phone({
     as: await member(),
-    before: (page) => page.route('**/me', (route) => route.fulfill(failing), { times: 1 }),
+    before: (page) => page.route('**/me', (route) => route.fulfill(SERVER_FAILURE), { times: 1 }),
   });
   await expect(app.getByText("That didn't load")).toBeVisible();
   await shoot(app, 'start-account-failed');

@@ -1,6 +1,9 @@
 // Short ways to work the app's controls.
 import type { Locator, Page } from '@playwright/test';
 
+export const button = (scope: Page | Locator, name: string) =>
+  scope.getByRole('button', { name, exact: true });
+
 /** Presses each button in turn. A name is matched from its start, so a row's value may follow. */
 export async function press(scope: Page | Locator, ...names: string[]) {
   for (const name of names)

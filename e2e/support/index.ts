@@ -7,12 +7,13 @@ import { watchConsole, type ConsoleWatch } from './console';
 import { addMember, type Member } from './members';
 import { openPhone, type Phone, type PhoneOptions } from './phone';
 import { startServer, type TestServer } from './server';
-import { shoot } from './shoot';
+import { shoot, type Shot } from './shoot';
 import { WEB_EXPORT } from './web-export';
 
 export { expect };
 export { UNREACHABLE } from './console';
 export { HOME } from './members';
+export { SERVER_FAILURE } from './server';
 export { signIn } from './sign-in';
 export type { Member, Phone };
 
@@ -22,7 +23,7 @@ interface Fixtures {
   complaints: ConsoleWatch;
   member: (fields?: object) => Promise<Member>;
   phone: (options?: PhoneOptions) => Promise<Phone>;
-  shoot: (page: Page, name: string) => Promise<void>;
+  shoot: (page: Page, name: string, shot?: Shot) => Promise<void>;
   picturesFolder: string | undefined;
 }
 
@@ -68,5 +69,6 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
   },
 
   picturesFolder: [undefined, { option: true }],
-  shoot: ({ picturesFolder }, use) => use((page, name) => shoot(page, name, picturesFolder)),
+  shoot: ({ picturesFolder }, use) =>
+    use((page, name, shot) => shoot(page, name, shot, picturesFolder)),
 });

@@ -1,10 +1,8 @@
 // Choosing, posting and finding photos.
 import { uploadForm } from '@hereabouts/server/test/support/pictures';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { button } from './controls';
 import type { Member } from './members';
-
-export const button = (scope: Page | Locator, name: string) =>
-  scope.getByRole('button', { name, exact: true });
 
 /** Opens the source sheet with the named button, and picks the file from the library. */
 export async function choosePhoto(

@@ -15,6 +15,9 @@ const SETTINGS = {
   HOST: '127.0.0.1',
 };
 
+/** For `route.fulfill`. */
+export const SERVER_FAILURE = { status: 500, json: { error: { code: 'internal' } } };
+
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
 export async function startServer(appUrl: string) {

@@ -14,8 +14,8 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, HOME, test, type Member } from '../support';
 import { composer, row } from '../support/chat';
+import { button } from '../support/controls';
 import {
-  button,
   choosePhoto,
   drag,
   expectImage,

@@ -1,9 +1,10 @@
 import { DAY, LIMITS } from '@hereabouts/common';
 import { testCard } from '@hereabouts/server/test/support/pictures';
 import type { Page } from '@playwright/test';
-import { expect, HOME, test, UNREACHABLE } from '../support';
+import { expect, HOME, SERVER_FAILURE, test, UNREACHABLE } from '../support';
 import { row } from '../support/chat';
-import { button, choosePhoto, expectImage, holdUploads, sendPhoto } from '../support/photos';
+import { button } from '../support/controls';
+import { choosePhoto, expectImage, holdUploads, sendPhoto } from '../support/photos';
 
 const PHOTO = await testCard(800, 600).jpeg().toBuffer();
 
@@ -53,9 +54,7 @@ test('an unsent photo outlasts a restart and an expired upload, and posts once',
   const unsent = row(app, 'Third time lucky');
   let uploads = 0;
   await app.route('**/images', (route) =>
-    uploads++ === 0
-      ? route.fulfill({ status: 500, json: { error: { code: 'internal' } } })
-      : route.continue(),
+    uploads++ === 0 ? route.fulfill(SERVER_FAILURE) : route.continue(),
   );
 
   await sendPhoto(app, PHOTO, 'Third time lucky');
