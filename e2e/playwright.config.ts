@@ -3,7 +3,11 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
 
 export default defineConfig({
-  testMatch: ['tests/*.spec.ts', 'scenes/*.scenes.ts'],
+  projects: [
+    // A scene is about where things come to rest, so it does not wait for them to move there.
+    { name: 'scenes', testMatch: 'scenes/*.scenes.ts', use: { reducedMotion: 'reduce' } },
+    { name: 'tests', testMatch: 'tests/*.spec.ts' },
+  ],
   globalSetup: './support/web-export.ts',
   outputDir: 'test-results',
   fullyParallel: true,

@@ -3,6 +3,5 @@ import { defineConfig } from '@playwright/test';
 import tests from './playwright.config';
 
 export default defineConfig(tests, {
-  testMatch: 'scenes/*.scenes.ts',
   use: { deviceScaleFactor: 2, picturesFolder: `${import.meta.dirname}/../screenshots` },
 });

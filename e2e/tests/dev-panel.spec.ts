@@ -13,7 +13,7 @@ test('the first five minutes: two test logins chat, then a newcomer starts in th
   await seed(server.app);
   const desk = await phone({ devPanel: true, viewport: DESK });
   const framed = desk.frameLocator('iframe');
-  await press(desk, 'Continue as aylin');
+  await press(desk, 'aylin');
   await expect(desk.getByText('aylin@example.org')).toBeVisible();
   await expect(row(framed, 'Does anyone have a tall ladder I could borrow?')).toBeVisible();
 
@@ -23,7 +23,7 @@ test('the first five minutes: two test logins chat, then a newcomer starts in th
   await second.setViewportSize({ width: 390, height: 844 });
   await press(second, 'Open the dev panel');
   await expectAccessible(second, 'the dev panel');
-  await press(second, 'Continue as noor_mod');
+  await press(second, 'noor_mod');
 
   await expect(framed.getByText('2 online')).toBeVisible();
   await say(second, 'I have one');

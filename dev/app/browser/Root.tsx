@@ -9,7 +9,7 @@ import { TuckedPanel } from '../panel/TuckedPanel';
 import { adapters } from './adapters';
 import { Desk } from './Desk';
 import { trapTab } from './tabTrap';
-import './covered-screens.css';
+import './like-a-phone.css';
 
 const DESK_WIDTH = 900;
 const appAlone = window.parent !== window || sessionStorage.getItem('dev/panel') === 'hidden';

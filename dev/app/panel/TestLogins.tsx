@@ -26,7 +26,6 @@ export function TestLogins() {
         {TEST_LOGINS.map((name) => (
           <Touchable
             key={name}
-            aria-label={`Continue as ${name}`}
             disabled={login.isPending}
             onPress={() => login.mutate(name)}
             style={styles.member}

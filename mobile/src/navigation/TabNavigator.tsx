@@ -10,13 +10,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, useTheme } from '../core/theme';
+import { useTheme } from '../core/theme';
 import { useStartsOnMap } from '../features/area';
 import { AreaChatScreen } from '../features/chat';
 import { MapScreen } from '../features/map';
-import { FavoritesScreen, useFavoritesTab } from '../features/favorites';
+import { FavoritesScreen, useUnreadTotal, useUnreadWords } from '../features/favorites';
 import { usePushes } from '../features/notifications';
 import { SettingsScreen } from '../features/settings';
+import { TabLabel } from './TabLabel';
 import type { TabRoutes } from './types';
 
 // At the default height the labels clip.
@@ -24,17 +25,21 @@ const BAR_HEIGHT = 58;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-function tab(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
-  return { title, tabBarIcon: ({ color }) => <Icon size={23} strokeWidth={1.75} color={color} /> };
+function tab(title: string, Icon: LucideIcon, count = 0): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ color }) => <Icon size={23} strokeWidth={1.75} color={color} />,
+    tabBarLabel: ({ color }) => <TabLabel title={title} color={color} count={count} />,
+  };
 }
 
 export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const startsOnMap = useStartsOnMap();
-  const unreadBadge = useFavoritesTab();
+  const unread = useUnreadTotal();
+  const withUnread = useUnreadWords();
   usePushes();
 
   return (
@@ -44,10 +49,7 @@ export function TabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: styles.badge,
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom, elevation: 0 },
       }}
     >
       <Tabs.Screen
@@ -59,7 +61,10 @@ export function TabNavigator() {
       <Tabs.Screen
         name="Favorites"
         component={FavoritesScreen}
-        options={{ ...tab(t('tabs.favorites'), Star), ...unreadBadge }}
+        options={{
+          ...tab(t('tabs.favorites'), Star, unread),
+          tabBarAccessibilityLabel: withUnread(t('tabs.favorites'), unread),
+        }}
       />
       <Tabs.Screen
         name="Settings"
@@ -69,9 +74,3 @@ export function TabNavigator() {
     </Tabs.Navigator>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  bar: { elevation: 0 },
-  label: { fontSize: 11, lineHeight: 16, fontWeight: '500' },
-  badge: { end: -10, fontSize: 11, fontWeight: '700', color: colors.onAction },
-}));

@@ -1,6 +1,6 @@
 // A small count of things that wait. Nothing shows for none.
 import { View } from 'react-native';
-import { makeStyles, radius } from '../../core/theme';
+import { CAPPED_SCALE, makeStyles, radius } from '../../core/theme';
 import { Text } from './Text';
 
 const MOST_SHOWN = 99;
@@ -15,7 +15,7 @@ export function Badge({ count }: { count: number }) {
 
   return (
     <View style={styles.badge}>
-      <Text variant="captionStrong" tone="onAction">
+      <Text variant="captionStrong" tone="onAction" maxFontSizeMultiplier={CAPPED_SCALE}>
         {badgeText(count)}
       </Text>
     </View>
@@ -24,8 +24,8 @@ export function Badge({ count }: { count: number }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   badge: {
-    minWidth: 22,
-    minHeight: 22,
+    minWidth: 20,
+    minHeight: 20,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 6,

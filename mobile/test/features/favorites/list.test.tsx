@@ -14,7 +14,7 @@ test('the tab adds up the unread, stops at 99+, and follows a block', async () =
   });
   phone.launch();
   await press('Favourites, 99+ unread');
-  expect(await screen.findByLabelText('City u1x0, 99+ unread')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('City u1x0, ~39 km, 99+ unread')).toBeOnTheScreen();
 
   Object.assign(
     phone.rest.routes,

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Badge, IconButton, IconTile, Text, Toggle, Touchable } from '../../../components/ui';
 import { makeStyles, radius, space, useTheme } from '../../../core/theme';
-import { useAreaWords } from '../../area';
+import { InlineAreaName, useAreaWords } from '../../area';
 import { useUnreadWords } from '../hooks/useUnreadWords';
 import type { Starred } from '../store/edits';
 
@@ -48,19 +48,24 @@ export function FavoriteCard({
   return (
     <View style={styles.card}>
       <Touchable
-        aria-label={withUnread(label ? `${label}, ${areaName(favorite)}` : name, unreadCount)}
+        aria-label={withUnread(
+          `${name}, ${label ? areaName(favorite) : rangeSize(precision)}`,
+          unreadCount,
+        )}
         onPress={onOpen}
         onLongPress={offline ? undefined : onRename}
         style={styles.summary}
       >
         {width / fontScale >= ROOMY_WIDTH && <IconTile icon={Grid3x3} />}
         <View style={styles.words}>
-          <Text variant="bodyStrong">{label || rangeName(precision)}</Text>
+          <Text variant="bodyStrong">{label || <InlineAreaName area={favorite} />}</Text>
           <Text variant="small" tone="muted">
-            {`${label ? rangeName(precision) : rangeSize(precision)} · `}
-            <Text variant="captionStrong" tone="accent" mono>
-              {geohash}
-            </Text>
+            {label ? `${rangeName(precision)} · ` : rangeSize(precision)}
+            {label && (
+              <Text variant="captionStrong" tone="accent" mono>
+                {geohash}
+              </Text>
+            )}
           </Text>
         </View>
         {!editing && <Badge count={unreadCount} />}

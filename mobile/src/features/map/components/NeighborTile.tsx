@@ -27,7 +27,8 @@ export function NeighborTile({ geohash, direction, own, count, loading, onPress 
   const open = direction === null;
   const outline = outlineOf({ own, open }, colors);
   const mark = own ? t('map.own') : open && t('map.open');
-  const facts = [direction && t(`map.compass.${direction}.name`), mark, geohash, activity];
+  const bearing = direction && t(`map.compass.${direction}`);
+  const facts = [bearing, mark, geohash, activity];
 
   return (
     <Touchable
@@ -39,7 +40,7 @@ export function NeighborTile({ geohash, direction, own, count, loading, onPress 
         <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: outline }]} />
       )}
       <Text variant="caption" center>
-        {direction && !own ? t(`map.compass.${direction}.short`) : mark}
+        {mark || bearing}
       </Text>
       <Text variant="secondaryStrong" mono maxFontSizeMultiplier={LARGEST_CODE}>
         {geohash}

@@ -9,7 +9,7 @@ export function PhotoNote({ icon: Icon, text }: { icon: LucideIcon; text: string
   const { colors } = useTheme();
   return (
     <View style={styles.pill}>
-      <Icon size={16} color={colors.onPhoto} style={styles.icon} />
+      <Icon size={16} color={colors.onPhoto} />
       <Text variant="smallStrong" style={styles.text}>
         {text}
       </Text>
@@ -29,6 +29,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.photoScrim,
   },
-  icon: { flexShrink: 0 },
   text: { flexShrink: 1, color: colors.onPhoto },
 }));
