@@ -5,6 +5,7 @@ export {
   ICON_SIZE,
   MONO_FONT,
   radius,
+  ROOMY_WIDTH,
   space,
   TOUCH_TARGET,
   typeScale,

@@ -14,6 +14,8 @@ export const radius = {
   full: 999,
 } as const;
 
+/** A narrower screen is a small phone. */
+export const ROOMY_WIDTH = 360;
 export const TOUCH_TARGET = 44;
 export const ICON_SIZE = 20;
 

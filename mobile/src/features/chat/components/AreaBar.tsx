@@ -3,12 +3,13 @@ import type { Area } from '@hereabouts/common';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
 import {
   CAPPED_SCALE,
   makeStyles,
   radius,
+  ROOMY_WIDTH,
   space,
   TOUCH_TARGET,
   useTheme,
@@ -24,11 +25,12 @@ export function AreaBar({ area }: { area: Area }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const small = useWindowDimensions().width < ROOMY_WIDTH;
   const [sheetOpen, setSheetOpen] = useState(false);
 
   return (
     <View style={styles.bar}>
-      <View style={styles.top}>
+      <View style={[styles.top, small && styles.tight]}>
         <Touchable
           accessibilityHint={t('chat.areaHint')}
           onPress={() => setSheetOpen(true)}
@@ -36,9 +38,13 @@ export function AreaBar({ area }: { area: Area }) {
         >
           <View style={styles.line}>
             <View style={styles.shrink}>
-              <AreaTitle area={area} largestScale={CAPPED_SCALE} />
+              <AreaTitle
+                area={area}
+                variant={small ? 'bodyStrong' : 'barTitle'}
+                maxFontSizeMultiplier={CAPPED_SCALE}
+              />
             </View>
-            <ChevronDown size={18} color={colors.muted} />
+            <ChevronDown size={small ? 14 : 18} color={colors.muted} />
           </View>
           <Presence area={area} />
         </Touchable>
@@ -80,6 +86,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
+  tight: { paddingRight: space.xs },
   identity: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   shrink: { flexShrink: 1 },

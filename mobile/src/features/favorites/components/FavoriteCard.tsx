@@ -7,13 +7,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Badge, IconButton, IconTile, Text, Toggle, Touchable } from '../../../components/ui';
-import { makeStyles, radius, space, useTheme } from '../../../core/theme';
+import { makeStyles, radius, ROOMY_WIDTH, space, useTheme } from '../../../core/theme';
 import { InlineAreaName, useAreaWords } from '../../area';
 import { useUnreadWords } from '../hooks/useUnreadWords';
 import type { Starred } from '../store/edits';
-
-/** Below this, or with text large enough to match, the name needs the tile's place. */
-const ROOMY_WIDTH = 360;
 
 interface Props {
   favorite: Starred;

@@ -15,7 +15,7 @@ import { zoomOf } from './projection';
 const WIDEST_CELL = 400;
 const CONTROLS_CLEARANCE = 144;
 
-const ZOOM_NUDGE = 0.05;
+const ZOOM_NUDGE = 0.08;
 
 export function zoomLimits(size: Size, range: Precision): ZoomLimits {
   return { min: worldCamera(size).zoom, max: zoomOf(WIDEST_CELL / cellDegrees(range).lon) };
