@@ -1,3 +1,4 @@
+import { createFollower } from '../../../src/features/chat/rules/follower';
 import { rowsOf } from '../../../src/features/chat/rules/rows';
 import { runsRightToLeft, spansOf, tamed } from '../../../src/features/chat/rules/text';
 import { aMessage } from '../../support/messages';
@@ -68,4 +69,28 @@ test('a failed message stays where it failed, and one on its way goes last', () 
 
   const keys = rowsOf({ messages, cursor: 7, floor: 5 }, outbox).map(({ key }) => key);
   expect(keys).toEqual(['5', 'first', 'second', '6', '7', 'latest', 'retried', 'ancient']);
+});
+
+test.each([
+  ['lets go when the reader scrolls up', { y: 600, window: 300, content: 1000 }, false],
+  [
+    'holds when the keyboard closes as a message arrives',
+    { y: 400, window: 600, content: 1090 },
+    true,
+  ],
+  ['holds when the keyboard opens', { y: 700, window: 100, content: 1000 }, true],
+  ['holds when old rows are trimmed', { y: 100, window: 300, content: 500 }, true],
+])('following %s', (_when, change, following) => {
+  const onChange = jest.fn();
+  const { onScroll } = createFollower(onChange).listProps;
+  for (const { y, window, content } of [{ y: 700, window: 300, content: 1000 }, change]) {
+    onScroll({
+      nativeEvent: {
+        contentOffset: { y },
+        layoutMeasurement: { height: window },
+        contentSize: { height: content },
+      },
+    });
+  }
+  expect(onChange).toHaveBeenLastCalledWith(following);
 });

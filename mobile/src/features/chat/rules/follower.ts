@@ -10,7 +10,7 @@ export function createFollower(onChange: (following: boolean) => void) {
   let list: FlashListRef<Row> | null = null;
   let following = true;
   let travelling = false;
-  let last = { offset: 0, height: 0 };
+  let last = { offset: 0, bottom: 0, height: 0 };
 
   const rows = () => list?.props.data ?? [];
   const indexOf = (key: string) => rows().findIndex((row) => row.key === key);
@@ -67,11 +67,14 @@ export function createFollower(onChange: (following: boolean) => void) {
       },
       onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
         const [offset, height] = [contentOffset.y, contentSize.height];
-        const atEnd = height - offset - layoutMeasurement.height <= NEAR_END;
-        // Rows that leave also lower the offset, but they take their height with them.
-        if (!atEnd && offset < last.offset && height >= last.height) follow(false);
+        const bottom = Math.round(offset + layoutMeasurement.height);
+        const atEnd = height - bottom <= NEAR_END;
+        // Rows that leave also lower the offset, but they take their height with them. A closing
+        // keyboard lowers it too, but leaves the bottom edge where it was.
+        const scrolledUp = offset < last.offset && bottom < last.bottom && height >= last.height;
+        if (!atEnd && scrolledUp) follow(false);
         if (atEnd && !travelling) follow(true);
-        last = { offset, height };
+        last = { offset, bottom, height };
       },
     } satisfies Partial<FlashListProps<Row>>,
   };
