@@ -1,5 +1,5 @@
 import { Refusal } from '@hereabouts/common';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { memoryFavorites } from '../../support/memoryFavorites';
 import { memoryPush } from '../../support/memoryPush';
 import { createPhone, tap } from '../../support/phone';
