@@ -2,6 +2,26 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
 
+const UNWANTED_FEATURES = [
+  // Every context would load two hidden pages for its address bar, which cost as much as the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, which has these for steady runs and no calls home.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 export default defineConfig({
   projects: [
     // A scene is about where things come to rest, so it does not wait for them to move there.
@@ -25,6 +45,7 @@ export default defineConfig({
         '--disable-background-networking',
         '--disable-quic',
         '--disable-gpu',
+        `--disable-features=${UNWANTED_FEATURES.join()}`,
         '--font-render-hinting=none',
       ],
       env: { ...process.env, FONTCONFIG_FILE: `${import.meta.dirname}/support/fonts.conf` },
