@@ -1,5 +1,5 @@
-// For the few statements that run with every message: each connection plans them once, where
-// Kysely has them planned anew each time.
+// For the few statements that run with every message or request: each connection plans them once,
+// where Kysely has them planned anew each time.
 import { SECOND } from '@hereabouts/common';
 import { CamelCasePlugin, type UnknownRow } from 'kysely';
 import type { Pool } from 'pg';

@@ -1,12 +1,18 @@
 // Sessions: random tokens, stored hashed, that die after 90 unused days.
 import { DAY, Refusal } from '@hereabouts/common';
-import { sql } from 'kysely';
 import type { Core } from '../../core/core';
-import type { Database } from '../../core/database/connect';
 import type { Caller } from '../../core/http/access';
 import { randomToken, sha256 } from '../../core/secrets';
 
 const UNUSED_LIFETIME = 90 * DAY;
+
+const CALLERS = `
+  select user_id, sessions.id as session_id, last_used_at, moderator,
+    username is not null as has_profile, suspensions.id is not null as suspended
+  from sessions
+  join users on users.id = user_id
+  left join suspensions using (auth_subject)
+  where deleted_at is null`;
 
 export async function startSession(
   { db, clock }: Pick<Core, 'db' | 'clock'>,
@@ -25,58 +31,40 @@ export function bearerToken(authorization: string | undefined): string | undefin
 }
 
 export async function identifyCaller(
-  { db, clock }: Core,
+  { db, clock, prepare }: Core,
   token: string | undefined,
 ): Promise<Caller> {
   if (!token) throw new Refusal('unauthorized');
   const now = clock.now();
-  const session = await selectSessions(db)
-    .select([
-      'sessions.id',
-      'userId',
-      'lastUsedAt',
-      'username',
-      'moderator',
-      'suspensions.id as suspensionId',
-    ])
-    .where('tokenHash', '=', sha256(token))
-    .where('lastUsedAt', '>', new Date(now.getTime() - UNUSED_LIFETIME))
-    .executeTakeFirst();
+  const findSession = prepare<Caller & { lastUsedAt: Date }>(
+    'find session',
+    `${CALLERS} and token_hash = $1 and last_used_at > $2`,
+  );
+  const [session] = await findSession(sha256(token), new Date(now.getTime() - UNUSED_LIFETIME));
   if (!session) throw new Refusal('unauthorized');
+  const { lastUsedAt, ...caller } = session;
 
   // Once a day is enough for the expiry, and keeps no record of when someone is active.
-  if (now.getTime() - session.lastUsedAt.getTime() > DAY) {
+  if (now.getTime() - lastUsedAt.getTime() > DAY) {
     await db
       .updateTable('sessions')
       .set({ lastUsedAt: now })
-      .where('id', '=', session.id)
+      .where('id', '=', caller.sessionId)
       .execute();
   }
-  return {
-    userId: session.userId,
-    sessionId: session.id,
-    hasProfile: session.username !== null,
-    moderator: session.moderator,
-    suspended: session.suspensionId !== null,
-  };
+  return caller;
 }
 
 /** Those of the sessions that have not ended, and whose member is not suspended. */
-export async function inGoodStanding(db: Database, sessionIds: string[]): Promise<Set<string>> {
-  const sessions = await selectSessions(db)
-    .select('sessions.id')
-    .where(sql<boolean>`sessions.id = any(${sessionIds})`)
-    .where('suspensions.id', 'is', null)
-    .execute();
-  return new Set(sessions.map(({ id }) => id));
-}
-
-function selectSessions(db: Database) {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('suspensions', 'suspensions.authSubject', 'users.authSubject')
-    .where('deletedAt', 'is', null);
+export async function inGoodStanding(
+  { prepare }: Core,
+  sessionIds: string[],
+): Promise<Set<string>> {
+  const findSessions = prepare<Caller>(
+    'find sessions',
+    `${CALLERS} and sessions.id = any($1) and suspensions.id is null`,
+  );
+  return new Set((await findSessions(sessionIds)).map(({ sessionId }) => sessionId));
 }
 
 export async function endSession(

@@ -53,10 +53,10 @@ async function admit(core: Core, io: LiveServer, socket: LiveSocket): Promise<vo
   socket.data = { userId: caller.userId, sessionId: caller.sessionId, lastCallAt: 0 };
 }
 
-async function recheck({ db }: Core, sockets: LiveSocket[]): Promise<void> {
+async function recheck(core: Core, sockets: LiveSocket[]): Promise<void> {
   if (sockets.length === 0) return;
   const sessionIds = sockets.map(({ data }) => data.sessionId);
-  const welcome = await inGoodStanding(db, sessionIds);
+  const welcome = await inGoodStanding(core, sessionIds);
   for (const socket of sockets.filter(({ data }) => !welcome.has(data.sessionId))) {
     leaveRoom(socket);
     // Closing the transport makes the client connect again, and the refusal tells it why.
