@@ -9,6 +9,7 @@ const REST = { perMessage: 100, longest: SECOND };
 const FOR_TYPIST = { fromMessages: 4, pause: 600, longest: 10 * SECOND };
 
 export function createPace(draw: () => void) {
+  let requested = false;
   let newMessages = 0;
   let drawnAt = -Infinity;
   let typedAt = -Infinity;
@@ -22,8 +23,15 @@ export function createPace(draw: () => void) {
 
   function drawNow(): void {
     clearTimeout(timer);
-    [timer, newMessages, drawnAt] = [undefined, 0, performance.now()];
+    [requested, newMessages] = [false, 0];
     draw();
+    timer = setTimeout(rest, 0);
+  }
+
+  // It starts once React is done. A slow phone would spend it drawing, and never catch up.
+  function rest(): void {
+    [timer, drawnAt] = [undefined, performance.now()];
+    if (requested) drawWhenDue();
   }
 
   function drawWhenDue(): void {
@@ -38,6 +46,7 @@ export function createPace(draw: () => void) {
 
     /** Asks for a drawing that adds this many messages. */
     request(count: number): void {
+      requested = true;
       newMessages += count;
       if (timer === undefined) drawWhenDue();
     },
