@@ -9,15 +9,16 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../core/theme';
+import { space, useTheme } from '../core/theme';
 import { useStartsOnMap } from '../features/area';
 import { AreaChatScreen } from '../features/chat';
 import { MapScreen } from '../features/map';
 import { FavoritesScreen, useUnreadTotal, useUnreadWords } from '../features/favorites';
 import { usePushes } from '../features/notifications';
 import { SettingsScreen } from '../features/settings';
-import { TabLabel } from './TabLabel';
+import { TabButton } from './TabButton';
 import type { TabRoutes } from './types';
 
 // At the default height the labels clip.
@@ -29,7 +30,7 @@ function tab(title: string, Icon: LucideIcon, count = 0): BottomTabNavigationOpt
   return {
     title,
     tabBarIcon: ({ color }) => <Icon size={23} strokeWidth={1.75} color={color} />,
-    tabBarLabel: ({ color }) => <TabLabel title={title} color={color} count={count} />,
+    tabBarButton: (button) => <TabButton {...button} count={count} />,
   };
 }
 
@@ -49,6 +50,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, elevation: 0 },
       }}
     >
@@ -74,3 +77,14 @@ export function TabNavigator() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // It may use its tab's padding, which German needs on a small phone.
+  label: {
+    maxWidth: 120,
+    marginHorizontal: -space.xs,
+    fontSize: 11,
+    lineHeight: 16,
+    fontWeight: '500',
+  },
+});

@@ -60,9 +60,9 @@ export function Timeline({ area, log, unsent, looking }: Props) {
     if (looking && seenSeq > 0) markRead(seenSeq);
   }, [looking, markRead, seenSeq]);
 
-  // The list's first frame has only its last row.
+  // The list's first frame has only its last row. With no rows it never reports that it has loaded.
   const [drawn, setDrawn] = useState(false);
-  const fadeIn = useFadeIn(drawn);
+  const fadeIn = useFadeIn(drawn || rows.length === 0);
 
   const renderRow = useCallback(
     ({ item }: { item: Row }) => {

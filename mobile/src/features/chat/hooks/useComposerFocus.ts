@@ -6,6 +6,8 @@ import type { TextInput } from 'react-native';
 import type { MessageRef } from '../sync/roomLog';
 
 const SHORT_OUTAGE = 10 * SECOND;
+// Android runs a focus command ahead of the change that enables the field.
+const TIME_TO_ENABLE_MS = 100;
 
 export function useComposerFocus(replyTo: MessageRef | null, offline: boolean) {
   const navigation = useNavigation();
@@ -24,7 +26,9 @@ export function useComposerFocus(replyTo: MessageRef | null, offline: boolean) {
   }, [offline]);
   useEffect(() => {
     const stillWaiting = Date.now() - interruptedAt.current < SHORT_OUTAGE;
-    if (!offline && stillWaiting && navigation.isFocused()) input.current?.focus();
+    if (offline || !stillWaiting || !navigation.isFocused()) return;
+    const timer = setTimeout(() => input.current?.focus(), TIME_TO_ENABLE_MS);
+    return () => clearTimeout(timer);
   }, [offline, navigation]);
 
   return input;
