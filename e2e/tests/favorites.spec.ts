@@ -79,6 +79,8 @@ test('the 21st star is refused in words, and the twenty are there after a start 
   await app.getByRole('button', { name: 'Add to favourites' }).click();
   await expect(app.getByText('You can keep up to 20 favourites. Remove one first.')).toBeVisible();
   await expect(app.getByRole('button', { name: 'Add to favourites' })).toBeVisible();
+  await app.openTab('Favourites');
+  await expect(app.getByText('20 of 20')).toBeVisible();
 
   await server.stop();
   await app.reload();
